@@ -1,0 +1,32 @@
+import {chmodSync, statSync, writeFileSync} from 'node:fs';
+import path from 'node:path';
+import {assertToolsInstalled, CLANG, REPOSITORY_ROOT, runCommand, runScript} from './native/tools';
+import {generateParameterHeader, PARAMETER_HEADER_PATH} from './wasm/parameterHeader';
+import {computeSourceHash, listWasmModules, type WasmModule} from './wasm/wasmModules';
+
+const debianPackages =
+  'clang-19 lld-19 wasi-libc libc++-19-dev-wasm32 libc++abi-19-dev-wasm32 libclang-rt-19-dev-wasm32';
+
+function buildModule(wasmModule: WasmModule): void {
+  const sourceHash = computeSourceHash(wasmModule);
+  const binaryPath = path.join(REPOSITORY_ROOT, wasmModule.binaryPath);
+  runCommand(CLANG.command, wasmModule.compilerArguments);
+  // The linker marks its output as executable.
+  chmodSync(binaryPath, 0o644);
+  writeFileSync(path.join(REPOSITORY_ROOT, wasmModule.hashPath), `${sourceHash}\n`);
+  console.log(`${wasmModule.binaryPath}: ${statSync(binaryPath).size} bytes`);
+}
+
+runScript(() => {
+  const moduleName = process.argv[2] ?? '*';
+  writeFileSync(path.join(REPOSITORY_ROOT, PARAMETER_HEADER_PATH), generateParameterHeader());
+  const wasmModules = listWasmModules(moduleName);
+  if (wasmModules.length === 0) {
+    throw new Error(`dev/wasm/${moduleName}/module.json does not exist.`);
+  }
+  assertToolsInstalled([
+    {command: CLANG.command, debianPackages},
+    {command: 'wasm-ld-19', debianPackages},
+  ]);
+  wasmModules.forEach(buildModule);
+});
