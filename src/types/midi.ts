@@ -16,8 +16,11 @@ export interface MidiSource {
   transport: MidiTransport;
 }
 
-export interface MidiDevice extends MidiSource {
+export interface SavedMidiDevice extends MidiSource {
   enabled: boolean;
+}
+
+export interface MidiDevice extends SavedMidiDevice {
   connected: boolean;
 }
 
