@@ -1,0 +1,113 @@
+#pragma once
+
+#include "signal_chain.h"
+
+namespace teyura::dsp {
+
+/// Cuts the host's blocks into segments, and applies parameter events between segments. teyura.h
+/// says which thread may call what.
+class Engine {
+ public:
+  explicit Engine(double sampleRate) : smoothers_(sampleRate), chain_(sampleRate) {}
+
+  void setValue(uint32_t index, float value, float smoothingMs) {
+    mailbox_.post(index, value, smoothingMs);
+  }
+
+  void rampValue(uint32_t index, float target, uint32_t durationFrames) {
+    if (hasBit(kDiscreteParameters, index)) return setValue(index, target, 0.0f);
+    applySetValues();
+    finishSegment();
+    smoothers_.rampTo(index, mailbox_.store(index, target), durationFrames);
+  }
+
+  float getValue(uint32_t index) const { return mailbox_.load(index).value; }
+
+  float getLiveValue(uint32_t index) const {
+    return smoothers_.getLiveValue(index).value_or(getValue(index));
+  }
+
+  void setInputMuted(bool isMuted) { isMuteRequested_.store(isMuted, std::memory_order_relaxed); }
+  float takeInputPeak() { return chain_.getInputMeter().takePeak(); }
+  float takeOutputPeak() { return chain_.getOutputMeter().takePeak(); }
+
+  [[gnu::noinline]] void reset() {
+    mailbox_.takeChanges();
+    forEachBit(kAllParameters, [&](uint32_t index) { smoothers_.jumpTo(index, getValue(index)); });
+    smoothers_.finishSegment(0);
+    chain_.reset(mailbox_, smoothers_);
+    updateAudibleParameters();
+    segmentOffset_ = 0;
+    isInitialized_ = true;
+    hasRendered_ = false;
+  }
+
+  void process(InputChannels input, OutputChannels output, size_t frameCount) {
+    applySetValues();
+    applyMuteRequest();
+    for (size_t frame = 0; frame < frameCount;) {
+      if (segmentOffset_ == smoothers_.getMaxSegmentFrames()) finishSegment();
+      const size_t count =
+          std::min(frameCount - frame, smoothers_.getMaxSegmentFrames() - segmentOffset_);
+      chain_.process(input + frame, output + frame, {segmentOffset_, count}, smoothers_);
+      segmentOffset_ += count;
+      frame += count;
+    }
+    smoothers_.publishLiveValues(segmentOffset_);
+    hasRendered_ = true;
+  }
+
+ private:
+  void applySetValues() {
+    if (!isInitialized_) reset();
+    if (mailbox_.hasChanges()) applyChanges(mailbox_.takeChanges());
+  }
+
+  [[gnu::noinline]] void applyChanges(ParameterMask changes) {
+    finishSegment();
+    // Continuous values come first, so that an effect that starts now starts at its set values.
+    forEachBit(changes & ~kDiscreteParameters, [&](uint32_t index) {
+      const ParameterMailbox::Setting setting = mailbox_.load(index);
+      smoothers_.glideTo(index, setting.value, setting.smoothingMs);
+    });
+    if (changes & kDiscreteParameters) {
+      chain_.applyChoices(mailbox_, smoothers_);
+      updateAudibleParameters();
+    }
+  }
+
+  void applyMuteRequest() {
+    const bool isMuted = isMuteRequested_.load(std::memory_order_relaxed);
+    if (!hasRendered_) {
+      chain_.getMuteAmount().jumpTo(isMuted ? 1.0f : 0.0f);
+    } else if (isMuted != isMuted_) {
+      finishSegment();
+      chain_.getMuteAmount().fadeTo(isMuted ? 1.0f : 0.0f);
+    }
+    isMuted_ = isMuted;
+  }
+
+  void finishSegment() {
+    if (segmentOffset_ == 0) return;
+    const bool wasFading = chain_.getRack().isFading();
+    smoothers_.finishSegment(segmentOffset_);
+    chain_.finishSegment(segmentOffset_);
+    if (wasFading) updateAudibleParameters();
+    segmentOffset_ = 0;
+  }
+
+  [[gnu::noinline]] void updateAudibleParameters() {
+    smoothers_.setAudibleParameters(chain_.getRack().getAudibleParameters());
+  }
+
+  ParameterMailbox mailbox_;
+  std::atomic<bool> isMuteRequested_ = false;
+  bool isMuted_ = false;
+  bool isInitialized_ = false;
+  bool hasRendered_ = false;
+  size_t segmentOffset_ = 0;
+  SmootherBank smoothers_;
+  SignalChain chain_;
+};
+
+}  // namespace teyura::dsp
