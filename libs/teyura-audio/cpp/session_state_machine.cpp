@@ -117,6 +117,8 @@ void SessionStateMachine::attemptStart() {
   }
   state_ = EngineState::kRunning;
   hasEngineRun_ = true;
+  // The system may grant a buffer size only once the hardware runs, and posts no notification.
+  hardware_.bufferFrames = driver_.readHardware().bufferFrames;
   driver_.startTimer(kStableRunMs);
 }
 

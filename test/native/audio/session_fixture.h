@@ -23,6 +23,7 @@ struct RecordingAudioDriver : SimulatedAudioDriver {
   int startCount = 0;
   bool wasMutedAtStart = false;
   std::function<void()> afterInputSelection = [] {};
+  std::function<void()> duringEngineStart = [] {};
 
   bool activateSession(const SessionConfig& config) override {
     activations.push_back(config);
@@ -35,6 +36,7 @@ struct RecordingAudioDriver : SimulatedAudioDriver {
   bool startEngine(const GraphConfig& config) override {
     ++startCount;
     wasMutedAtStart = isInputMuted;
+    duringEngineStart();
     return SimulatedAudioDriver::startEngine(config);
   }
   void startTimer(int delayMs) override { timerDelayMs = delayMs; }

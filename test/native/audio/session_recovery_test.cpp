@@ -69,6 +69,12 @@ TEST_CASE_FIXTURE(InterfaceFixture,
   CHECK(driver.isEngineRunning());
 }
 
+TEST_CASE_FIXTURE(SessionFixture, "the route reports a buffer size granted during the start") {
+  driver.duringEngineStart = [&] { driver.hardware.bufferFrames = 240; };
+  machine.start(true);
+  CHECK(getRoute().bufferFrames == 240);
+}
+
 TEST_CASE_FIXTURE(InterfaceFixture, "a new sample rate rebuilds the graph") {
   driver.hardware.sampleRate = 44100;
   machine.handleHardwareChange();
