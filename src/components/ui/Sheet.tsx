@@ -1,0 +1,154 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  useBottomSheet,
+} from '@gorhom/bottom-sheet';
+import {createContext, useContext, useMemo, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useFormFactor, useRootSize} from '@/hooks/useRootSize';
+import {COMPACT_FONT_SCALE, MAX_CONTENT_WIDTH, RADIUS, SPACING} from '@/theme/metrics';
+import {createThemedStyles} from '@/theme/useColors';
+import {Button} from './Button';
+import {getCardStyle} from './Card';
+import {Overlay} from './Overlay';
+import {Text} from './Text';
+
+const FULL_HEIGHT = ['100%'];
+const PARTIAL_HEIGHT = ['92%'];
+
+interface SheetTitles {
+  title: string;
+  subtitle?: string;
+}
+
+interface SheetProps extends SheetTitles {
+  /** Called once the sheet has slid out. Unmount it then. */
+  onClose(): void;
+  maxWidth?: number;
+  testID?: string;
+  /** Fills the sheet below its header. Content that can overflow brings its own scroll view. */
+  children: ReactNode;
+}
+
+// The library takes the header as a component type, and passes it no props of ours.
+const SheetTitlesContext = createContext<SheetTitles>({title: ''});
+
+function SheetHeader(): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {title, subtitle} = useContext(SheetTitlesContext);
+  const {close} = useBottomSheet();
+  return (
+    <View style={styles.header}>
+      <View style={styles.grabber} />
+      <View style={styles.headerLine}>
+        <View style={styles.fill}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <Button label={t('common.done')} onPress={() => close()} testID="sheet-close" />
+      </View>
+    </View>
+  );
+}
+
+function SheetBackground({style}: BottomSheetBackgroundProps): ReactElement {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetBackdrop({style, ...props}: BottomSheetBackdropProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessible={false}
+      accessibilityLabel={t('common.dismiss')}
+      style={[style, styles.backdrop]}
+    />
+  );
+}
+
+/** A modal bottom sheet that opens when mounted. Only its header drags it. */
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  maxWidth = MAX_CONTENT_WIDTH,
+  testID = 'sheet',
+  children,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const safeArea = useSafeAreaInsets();
+  const {width} = useRootSize();
+  const isShort = useFormFactor() === 'phoneLandscape';
+  const titles = useMemo(() => ({title, subtitle}), [title, subtitle]);
+  const marginHorizontal = Math.max((width - maxWidth) / 2, safeArea.left, safeArea.right);
+  useAnnouncement(title);
+  return (
+    <Overlay label={title} onEscape={onClose} testID={testID}>
+      <SheetTitlesContext value={titles}>
+        <BottomSheet
+          snapPoints={isShort ? FULL_HEIGHT : PARTIAL_HEIGHT}
+          topInset={safeArea.top + SPACING.sm}
+          enableDynamicSizing={false}
+          enablePanDownToClose
+          enableContentPanningGesture={false}
+          // By default the sheet is one adjustable element, which hides its content from VoiceOver.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          handleComponent={SheetHeader}
+          backgroundComponent={SheetBackground}
+          backdropComponent={SheetBackdrop}
+          onClose={onClose}
+          style={{marginHorizontal}}>
+          <View style={[styles.fill, {paddingBottom: safeArea.bottom}]}>{children}</View>
+        </BottomSheet>
+      </SheetTitlesContext>
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  fill: {flex: 1},
+  backdrop: {backgroundColor: colors.scrim},
+  background: {
+    ...getCardStyle(colors),
+    backgroundColor: colors.overlay,
+    borderRadius: 0,
+    borderTopLeftRadius: RADIUS.overlay,
+    borderTopRightRadius: RADIUS.overlay,
+    pointerEvents: 'none',
+  },
+  header: {gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
+  grabber: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.outline,
+  },
+  headerLine: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+}));

@@ -1,0 +1,53 @@
+import {PortalProvider} from '@gorhom/portal';
+import type {PropsWithChildren, ReactElement} from 'react';
+import {useColorScheme, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {useMeasuredSize} from '@/hooks/useMeasuredSize';
+import {RootSizeContext} from '@/hooks/useRootSize';
+import {CoreStoresContext} from '@/hooks/useStores';
+import {LanguageProvider} from '@/i18n/LanguageProvider';
+import type {CoreStores} from '@/store/CoreStores';
+import {ColorSchemeContext, createThemedStyles} from '@/theme/useColors';
+import {ErrorBoundary} from './ErrorBoundary';
+import {FontScalingContext} from './Text';
+
+interface UiRootProps extends PropsWithChildren {
+  stores: CoreStores;
+  allowFontScaling?: boolean;
+}
+
+function MeasuredRoot({children}: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  const [size, handleLayout] = useMeasuredSize();
+  return (
+    <View onLayout={handleLayout} testID="ui-root" style={styles.root}>
+      {size && <RootSizeContext value={size}>{children}</RootSizeContext>}
+    </View>
+  );
+}
+
+/** Provides all that the shared components need, for the app and for each plug-in panel. */
+export function UiRoot({stores, allowFontScaling = true, children}: UiRootProps): ReactElement {
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return (
+    <CoreStoresContext value={stores}>
+      <ColorSchemeContext value={colorScheme}>
+        <FontScalingContext value={allowFontScaling}>
+          <LanguageProvider>
+            <GestureHandlerRootView>
+              <MeasuredRoot>
+                <ErrorBoundary>
+                  <PortalProvider>{children}</PortalProvider>
+                </ErrorBoundary>
+              </MeasuredRoot>
+            </GestureHandlerRootView>
+          </LanguageProvider>
+        </FontScalingContext>
+      </ColorSchemeContext>
+    </CoreStoresContext>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  root: {flex: 1, overflow: 'hidden', backgroundColor: colors.background},
+}));

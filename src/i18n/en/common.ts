@@ -1,0 +1,32 @@
+export const common = {
+  cancel: 'Cancel',
+  done: 'Done',
+  save: 'Save',
+  dismiss: 'Dismiss',
+  retry: 'Try again',
+  openSystemSettings: 'Open Settings',
+  tabs: {
+    perform: 'Perform',
+    sources: 'Sources',
+    midi: 'MIDI',
+    presets: 'Presets',
+    settings: 'Settings',
+  },
+  renderError: {
+    title: 'This screen stopped working',
+    hint: 'Your sound is still running, and nothing was lost.',
+    action: 'Reload screen',
+  },
+  storageFault: {
+    writeFailed: {
+      title: 'Changes could not be saved',
+      message: 'They stay until Teyura closes. Free up some space.',
+      action: 'Try again',
+    },
+    unreadable: {
+      title: 'Some saved data could not be read',
+      message: 'The rest is loaded. Repair keeps a backup.',
+      action: 'Repair',
+    },
+  },
+};

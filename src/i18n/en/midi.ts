@@ -1,0 +1,3 @@
+export const midi = {
+  title: 'MIDI',
+};

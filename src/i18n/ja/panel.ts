@@ -1,0 +1,5 @@
+import type {panel as english} from '../en/panel';
+
+export const panel: typeof english = {
+  cameraUnavailable: 'ホストアプリ内のプラグインではカメラを使用できません。',
+};

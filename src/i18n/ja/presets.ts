@@ -1,0 +1,5 @@
+import type {presets as english} from '../en/presets';
+
+export const presets: typeof english = {
+  title: 'プリセット',
+};
