@@ -3,6 +3,8 @@
 namespace teyura {
 namespace {
 
+constexpr char kChannelSeparator = '#';
+
 std::optional<AudioInput> findInput(const std::vector<AudioInput>& inputs, const std::string& id) {
   for (const AudioInput& input : inputs) {
     if (input.id == id) return input;
@@ -25,7 +27,8 @@ std::vector<AudioInput> listInputs(const std::vector<InputPort>& ports) {
     const int channelCount = port.isBuiltIn ? 1 : port.channelCount;
     for (int channel = 1; channel <= channelCount; ++channel) {
       inputs.push_back({
-          .id = port.isBuiltIn ? kBuiltInInputId : port.id + '#' + std::to_string(channel),
+          .id = port.isBuiltIn ? kBuiltInInputId
+                               : port.id + kChannelSeparator + std::to_string(channel),
           .portId = port.id,
           .portName = port.name,
           .isBuiltIn = port.isBuiltIn,
@@ -41,6 +44,11 @@ bool InputSelector::requestInput(const std::string& inputId) {
   requestedId_ = inputId;
   automaticInputId_.reset();
   return true;
+}
+
+std::string InputSelector::getRequestedPortId() const {
+  const size_t separatorIndex = requestedId_.rfind(kChannelSeparator);
+  return separatorIndex == std::string::npos ? "" : requestedId_.substr(0, separatorIndex);
 }
 
 InputSelection InputSelector::selectInput(const std::vector<AudioInput>& inputs) {

@@ -23,6 +23,8 @@ class InputSelector {
  public:
   /// Returns false if `inputId` is already the requested input.
   bool requestInput(const std::string& inputId);
+  /// Empty unless the request names a port and a channel.
+  std::string getRequestedPortId() const;
   InputSelection selectInput(const std::vector<AudioInput>& inputs);
 
  private:

@@ -1,5 +1,7 @@
 #include "session_state_machine.h"
 
+#include <algorithm>
+
 namespace teyura {
 namespace {
 
@@ -42,13 +44,17 @@ void SessionStateMachine::setInstrumentLoaded(bool isLoaded) {
 
 void SessionStateMachine::handleHardwareChange() {
   if (!isStarted_) return;
-  // A rebuild can change the output, but not the list of ports. After a failure nothing rebuilds,
-  // so then a new output is an outside cause too.
+  // A rebuild can change the output and the channel counts, but not the set of ports. After a
+  // failure nothing rebuilds, so then a new output is an outside cause too.
   const AudioHardware hardware = driver_.readHardware();
-  const bool hasNewPorts = hardware.inputPorts != hardware_.inputPorts;
+  const bool hasNewPorts = !std::ranges::equal(hardware.inputPorts, hardware_.inputPorts, {},
+                                               &InputPort::id, &InputPort::id);
   const bool hasNewOutput = hardware.outputPortId != hardware_.outputPortId;
-  if (hasNewPorts || (hasNewOutput && state_ == EngineState::kFailed)) attemptCount_ = 0;
-  reconcileEngine();
+  if (hasNewPorts || (hasNewOutput && state_ == EngineState::kFailed)) {
+    resumeEngine();
+  } else {
+    reconcileEngine();
+  }
 }
 
 void SessionStateMachine::handleInterruptionBegan() {
@@ -137,10 +143,7 @@ bool SessionStateMachine::tryStartEngine() {
     if (!driver_.activateSession(requestedSession_)) return false;
     activeSession_ = requestedSession_;
   }
-  refreshHardware();
-  driver_.setPreferredInput(planGraph().portId);
-  // Selecting an input can change the output and the sample rate.
-  refreshHardware();
+  routeInput();
   // Starting on another port than the selected one would bypass the howl guard.
   if (!isInputRouted()) return false;
 
@@ -150,6 +153,20 @@ bool SessionStateMachine::tryStartEngine() {
   // The system may have deactivated the session without a notification.
   activeSession_.reset();
   return false;
+}
+
+void SessionStateMachine::routeInput() {
+  refreshHardware();
+  // A port may list its higher channels only while it is routed.
+  const std::string requestedPortId = inputSelector_.getRequestedPortId();
+  if (selection_.isFallback &&
+      std::ranges::count(hardware_.inputPorts, requestedPortId, &InputPort::id) > 0) {
+    driver_.setPreferredInput(requestedPortId);
+    refreshHardware();
+  }
+  driver_.setPreferredInput(planGraph().portId);
+  // Selecting an input can change the output and the sample rate.
+  refreshHardware();
 }
 
 void SessionStateMachine::refreshHardware() {

@@ -45,6 +45,7 @@ class SessionStateMachine {
   void attemptStart();
   void scheduleRetry();
   bool tryStartEngine();
+  void routeInput();
   void refreshHardware();
   GraphConfig planGraph() const;
   bool isInputRouted() const;

@@ -145,3 +145,14 @@ TEST_CASE_FIXTURE(InterfaceFixture, "monitoring off does not mute the instrument
   machine.setInputSource("instrument");
   CHECK_FALSE(driver.isInputMuted);
 }
+
+TEST_CASE_FIXTURE(SessionFixture,
+                  "a stored channel that its port lists only once routed is selected") {
+  plugInterface();
+  driver.afterInputSelection = [&] {
+    if (driver.hardware.routedInputPortId == "usb") driver.hardware.inputPorts[1].channelCount = 4;
+  };
+  machine.setInputSource("usb#4");
+  machine.start(true);
+  CHECK(getRoute().activeInputId == "usb#4");
+}

@@ -44,7 +44,7 @@ TEST_CASE_FIXTURE(InterfaceFixture, "the foreground during a call leaves the eng
 
 TEST_CASE_FIXTURE(InterfaceFixture, "changes and timers do not start an interrupted engine") {
   machine.handleInterruptionBegan();
-  unplugInterface();
+  setOutput("receiver");
   machine.setBufferFrames(128);
   fireTimer();
   CHECK_FALSE(driver.isEngineRunning());
@@ -111,4 +111,12 @@ TEST_CASE_FIXTURE(InterfaceFixture, "a media services reset ends an interruption
   machine.handleInterruptionBegan();
   machine.handleMediaServicesReset();
   CHECK(driver.interruptions == std::vector{true, false});
+}
+
+TEST_CASE_FIXTURE(InterfaceFixture,
+                  "a returning interface ends the interruption that its loss caused") {
+  unplugInterface();
+  machine.handleInterruptionBegan();
+  plugInterface();
+  CHECK(driver.isEngineRunning());
 }

@@ -102,3 +102,9 @@ TEST_CASE_FIXTURE(InterfaceFixture, "repeated reconnections do not use up the re
   }
   CHECK(getRoute().engineState == EngineState::kRunning);
 }
+
+TEST_CASE_FIXTURE(FailedFixture, "a channel count that an attempt changed starts no new attempt") {
+  driver.hardware.inputPorts[0].channelCount = 2;
+  machine.handleHardwareChange();
+  CHECK(getRoute().engineState == EngineState::kFailed);
+}
