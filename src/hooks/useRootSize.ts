@@ -25,3 +25,8 @@ export function useFormFactor(): FormFactor {
   }
   return isLandscape && width >= MIN_PHONE_LANDSCAPE_WIDTH ? 'phoneLandscape' : 'phonePortrait';
 }
+
+export function useIsTablet(): boolean {
+  const formFactor = useFormFactor();
+  return formFactor === 'tabletPortrait' || formFactor === 'tabletLandscape';
+}

@@ -1,6 +1,6 @@
 import {useSafeAreaInsets, type EdgeInsets} from 'react-native-safe-area-context';
 import {SPACING, TAB_BAR_THICKNESS} from '@/theme/metrics';
-import {useFormFactor} from './useRootSize';
+import {useFormFactor, useIsTablet} from './useRootSize';
 
 export interface TabBarPlacement {
   edge: 'left' | 'bottom';
@@ -19,7 +19,7 @@ export function useTabBarPlacement(): TabBarPlacement {
 export function useScreenInsets(): EdgeInsets {
   const safeArea = useSafeAreaInsets();
   const {edge, offset} = useTabBarPlacement();
-  const isTablet = useFormFactor().startsWith('tablet');
+  const isTablet = useIsTablet();
   const gutter = isTablet ? SPACING.xl : SPACING.lg;
   const gap = isTablet ? SPACING.lg : SPACING.sm;
   return {

@@ -1,8 +1,31 @@
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Screen} from '@/components/ui/Screen';
+import {useState, type ReactElement} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {ParameterSheet} from '@/components/parameters/ParameterSheet';
+import {PerformLayout} from '@/components/perform/PerformLayout';
+import {useKeepAwake} from '@/hooks/useKeepAwake';
+import {useScreenInsets} from '@/hooks/useScreenInsets';
+import type {ParamKey} from '@/types/effects';
 
+/** Fills the screen exactly, and scrolls only when large text or a second banner needs more. */
 export function PerformScreen(): ReactElement {
-  const {t} = useTranslation();
-  return <Screen title={t('perform.title')} testID="screen-perform" />;
+  const {top, bottom, left, right} = useScreenInsets();
+  const [sheet, setSheet] = useState<{initialKey: ParamKey | null} | null>(null);
+  useKeepAwake();
+  return (
+    <>
+      <ScrollView
+        alwaysBounceVertical={false}
+        testID="screen-perform"
+        style={{marginTop: top}}
+        contentContainerStyle={[
+          styles.content,
+          {paddingBottom: bottom, paddingLeft: left, paddingRight: right},
+        ]}>
+        <PerformLayout onReadoutPress={initialKey => setSheet({initialKey})} />
+      </ScrollView>
+      {sheet && <ParameterSheet initialKey={sheet.initialKey} onClose={() => setSheet(null)} />}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({content: {flexGrow: 1}});

@@ -12,14 +12,16 @@ export const perform = {
     placeholder: 'e.g. Wah lead',
     errors: {empty: 'Enter a name.', tooLong: 'Use {{max}} characters or fewer.'},
   },
-  readout: {unassigned: 'Not assigned', hint: 'Opens the parameters'},
+  readout: {unassigned: 'Not assigned', assign: 'Tap to assign', hint: 'Opens the parameters'},
   meters: {
     input: {label: 'IN', name: 'Input level'},
     output: {label: 'OUT', name: 'Output level'},
+    zones: {silent: 'no signal', normal: 'good', high: 'high', peak: 'at the limit'},
   },
   off: {
     title: 'Gestures are off',
     hint: 'Choose Camera or Motion to play the effect, or tap a value to set it.',
+    cameraOnlyHint: 'Choose Camera to play the effect, or tap a value to set it.',
   },
   camera: {
     preview: 'Camera preview',
@@ -41,6 +43,7 @@ export const perform = {
     waiting: 'Hold still…',
     unavailable: {
       title: 'No motion sensor',
+      note: 'No motion sensor: Motion is unavailable',
       hint: 'Motion mode is unavailable because no tilt can be read here.',
     },
   },

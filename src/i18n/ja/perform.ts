@@ -14,14 +14,16 @@ export const perform: typeof english = {
     placeholder: '例：ワウ・リード',
     errors: {empty: '名前を入力してください。', tooLong: '{{max}}文字以内で入力してください。'},
   },
-  readout: {unassigned: '未割り当て', hint: 'パラメーターを開きます'},
+  readout: {unassigned: '未割り当て', assign: 'タップして割り当て', hint: 'パラメーターを開きます'},
   meters: {
     input: {label: '入力', name: '入力レベル'},
     output: {label: '出力', name: '出力レベル'},
+    zones: {silent: '信号なし', normal: '適正', high: '高め', peak: 'ピーク'},
   },
   off: {
     title: 'ジェスチャーはオフです',
     hint: 'カメラかモーションを選んで演奏。数値をタップすると直接調整できます。',
+    cameraOnlyHint: 'カメラを選んで演奏。数値をタップすると直接調整できます。',
   },
   camera: {
     preview: 'カメラのプレビュー',
@@ -43,6 +45,7 @@ export const perform: typeof english = {
     waiting: '静止してください…',
     unavailable: {
       title: 'モーションセンサーがありません',
+      note: 'センサーがないため、モーションは使えません',
       hint: '傾きを読み取れないため、モーションは使用できません。',
     },
   },

@@ -1,0 +1,140 @@
+import type {ComponentType, ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {ParameterList} from '@/components/parameters/ParameterList';
+import {Card} from '@/components/ui/Card';
+import {useFormFactor, type FormFactor} from '@/hooks/useRootSize';
+import {SPACING} from '@/theme/metrics';
+import {BypassButton} from './BypassButton';
+import {EffectSelector} from './EffectSelector';
+import {GestureControls, PerformBanners, PerformHeader, Readouts} from './layoutParts';
+import {PresetStatus} from './PresetStatus';
+import type {ReadoutProps} from './Readout';
+import {SavePresetButton} from './SavePresetButton';
+import {Stage} from './Stage';
+
+interface LayoutProps {
+  onReadoutPress: ReadoutProps['onPress'];
+}
+
+function PhonePortraitLayout({onReadoutPress}: LayoutProps): ReactElement {
+  return (
+    <View style={phoneStyles.column}>
+      <PerformHeader />
+      <PerformBanners />
+      <EffectSelector />
+      <Readouts variant="narrow" onPress={onReadoutPress} style={phoneStyles.readoutRow} />
+      <Stage />
+      <GestureControls />
+    </View>
+  );
+}
+
+function PhoneLandscapeLayout({onReadoutPress}: LayoutProps): ReactElement {
+  return (
+    <View style={phoneStyles.column}>
+      <View style={phoneStyles.row}>
+        <EffectSelector style={phoneStyles.fill} />
+        <BypassButton />
+      </View>
+      <PerformBanners />
+      <View style={[phoneStyles.row, phoneStyles.body]}>
+        <Stage />
+        <Readouts variant="wide" onPress={onReadoutPress} style={phoneStyles.side} />
+      </View>
+      <View style={phoneStyles.row}>
+        <GestureControls style={phoneStyles.fill} />
+        <View style={[phoneStyles.side, phoneStyles.preset]}>
+          <View style={phoneStyles.fill}>
+            <PresetStatus />
+          </View>
+          <SavePresetButton hasLabel={false} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function TabletParameters(): ReactElement {
+  return (
+    <Card style={tabletStyles.parameters}>
+      <ParameterList columnCount={2} testIDPrefix="perform-" />
+    </Card>
+  );
+}
+
+function TabletPortraitLayout({onReadoutPress}: LayoutProps): ReactElement {
+  return (
+    <View style={tabletStyles.page}>
+      <PerformHeader />
+      <PerformBanners />
+      <EffectSelector size="large" />
+      <View style={tabletStyles.body}>
+        <View style={tabletStyles.column}>
+          <Stage />
+          <GestureControls style={tabletStyles.controls} />
+        </View>
+        <Readouts variant="large" onPress={onReadoutPress} style={tabletStyles.readoutColumn} />
+      </View>
+      <TabletParameters />
+    </View>
+  );
+}
+
+function TabletLandscapeLayout({onReadoutPress}: LayoutProps): ReactElement {
+  return (
+    <View style={tabletStyles.page}>
+      <PerformHeader />
+      <PerformBanners />
+      <EffectSelector size="large" />
+      <View style={tabletStyles.body}>
+        <View style={tabletStyles.column}>
+          <Stage />
+          <GestureControls style={tabletStyles.controls} />
+        </View>
+        <View style={tabletStyles.valueColumn}>
+          <Readouts variant="large" onPress={onReadoutPress} style={tabletStyles.readoutRow} />
+          <TabletParameters />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const LAYOUTS: Record<FormFactor, ComponentType<LayoutProps>> = {
+  phonePortrait: PhonePortraitLayout,
+  phoneLandscape: PhoneLandscapeLayout,
+  tabletPortrait: TabletPortraitLayout,
+  tabletLandscape: TabletLandscapeLayout,
+};
+
+export function PerformLayout(props: LayoutProps): ReactElement {
+  const Layout = LAYOUTS[useFormFactor()];
+  return <Layout {...props} />;
+}
+
+const phoneStyles = StyleSheet.create({
+  fill: {flex: 1},
+  column: {flexGrow: 1, gap: SPACING.sm},
+  row: {flexDirection: 'row', gap: SPACING.sm},
+  readoutRow: {height: 128, flexDirection: 'row', gap: SPACING.sm},
+  body: {flex: 1, minHeight: 168},
+  side: {width: '42%', gap: SPACING.sm},
+  preset: {flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md},
+});
+
+const tabletStyles = StyleSheet.create({
+  page: {flexGrow: 1, gap: SPACING.lg},
+  body: {flex: 1, minHeight: 360, flexDirection: 'row', gap: SPACING.lg},
+  column: {flex: 1, gap: SPACING.lg},
+  valueColumn: {width: '54%', gap: SPACING.lg},
+  readoutColumn: {width: '42%', gap: SPACING.lg},
+  readoutRow: {flex: 1, flexDirection: 'row', gap: SPACING.lg},
+  controls: {minHeight: 56},
+  // As high with two parameters as with four, so that changing the effect moves nothing.
+  parameters: {
+    minHeight: 184,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.md,
+  },
+});

@@ -1,0 +1,71 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {ScreenTitle} from '@/components/ui/ScreenTitle';
+import {StorageBanner} from '@/components/ui/StorageBanner';
+import {useIsVisible} from '@/hooks/useIsVisible';
+import {useIsTablet} from '@/hooks/useRootSize';
+import {SPACING} from '@/theme/metrics';
+import {AudioBanner} from './AudioBanner';
+import {BypassButton} from './BypassButton';
+import {HoldButton} from './HoldButton';
+import {ModeSwitch} from './ModeSwitch';
+import {PresetStatus} from './PresetStatus';
+import {Readout, type ReadoutProps} from './Readout';
+import {SavePresetButton} from './SavePresetButton';
+
+interface StyleProps {
+  style?: StyleProp<ViewStyle>;
+}
+
+export function PerformHeader(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <ScreenTitle>{t('perform.title')}</ScreenTitle>
+        <PresetStatus />
+      </View>
+      <SavePresetButton hasLabel={useIsTablet()} />
+      <BypassButton />
+    </View>
+  );
+}
+
+export function PerformBanners(): ReactElement {
+  return (
+    <>
+      <AudioBanner />
+      {useIsVisible() && <StorageBanner />}
+    </>
+  );
+}
+
+export function Readouts({
+  style,
+  ...props
+}: Omit<ReadoutProps, 'readout'> & StyleProps): ReactElement {
+  return (
+    <View style={style}>
+      <Readout readout="y" {...props} />
+      <Readout readout="x" {...props} />
+    </View>
+  );
+}
+
+export function GestureControls({style}: StyleProps): ReactElement {
+  return (
+    <View style={[styles.controls, style]}>
+      <ModeSwitch style={styles.modeSwitch} />
+      <HoldButton style={styles.hold} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  titles: {flex: 1},
+  controls: {flexDirection: 'row', gap: SPACING.sm},
+  modeSwitch: {flexGrow: 3, flexShrink: 1},
+  hold: {flexGrow: 1},
+});
