@@ -1,0 +1,51 @@
+import type {ReactElement} from 'react';
+import {useStore} from 'zustand';
+import {TILT_RANGE_DEG} from '@/config/limits';
+import type {TiltAngles} from '@/types/gesture';
+import {Card} from '../controls/Card';
+import {ChoiceGroup} from '../controls/ChoiceGroup';
+import {Note} from '../controls/Note';
+import {Pad, type PadPosition} from '../controls/Pad';
+import {FLAT_TILT, type RigMotion} from '../motion/motion';
+
+const PAD_SPAN_DEG = 2 * TILT_RANGE_DEG;
+
+function convertPositionToTilt({x, y}: PadPosition): TiltAngles {
+  return {rollDeg: (x - 0.5) * PAD_SPAN_DEG, pitchDeg: (y - 0.5) * PAD_SPAN_DEG};
+}
+
+function convertTiltToPosition({rollDeg, pitchDeg}: TiltAngles): PadPosition {
+  return {x: 0.5 + rollDeg / PAD_SPAN_DEG, y: 0.5 + pitchDeg / PAD_SPAN_DEG};
+}
+
+export function TiltCard({motion}: {motion: RigMotion}): ReactElement {
+  const input = useStore(motion.input);
+  const isSensor = input.source === 'sensor';
+  const sourceChoice = (
+    <ChoiceGroup
+      label="Tilt source"
+      testId="rig-tilt-source"
+      options={{pad: 'Pad', sensor: 'Sensor'}}
+      value={input.source === 'script' ? null : input.source}
+      onSelect={source =>
+        motion.setInput(source === 'pad' ? {source, tilt: FLAT_TILT} : {source, gravity: null})
+      }
+    />
+  );
+  return (
+    <Card title="Tilt" accessory={sourceChoice}>
+      <Pad
+        label="Tilt pad"
+        testId="rig-tilt-pad"
+        edgeLabels={{top: 'forward', right: 'right', bottom: 'back', left: 'left'}}
+        position={input.source === 'pad' ? convertTiltToPosition(input.tilt) : null}
+        onMove={position => motion.setInput({source: 'pad', tilt: convertPositionToTilt(position)})}
+      />
+      <Note testId="rig-tilt-note">
+        {isSensor && !input.gravity
+          ? 'This browser has reported no orientation.'
+          : `Choose Motion in the app, then ${isSensor ? 'tilt' : 'drag'}.`}
+      </Note>
+    </Card>
+  );
+}
