@@ -1,3 +1,38 @@
 export const midi = {
   title: 'MIDI',
+  subtitle: 'Keyboards, knobs and foot switches',
+  activity: {label: 'Activity', receiving: 'Receiving', idle: 'No signal'},
+  devices: {
+    title: 'MIDI sources',
+    network: 'Network session',
+    transports: {usb: 'USB', bluetooth: 'Bluetooth'},
+    connected: 'Connected',
+    notConnected: 'Not connected',
+    networkHint: 'MIDI from a computer on this network',
+    empty: 'No MIDI device connected',
+    emptyHint: 'Plug one in by USB, or pair it below.',
+    pair: 'Pair Bluetooth MIDI',
+  },
+  channel: {
+    label: 'Instrument channel',
+    hint: 'Notes on this channel play the instrument.',
+    omni: 'Omni',
+    omniHint: 'All channels',
+    numbered: 'Channel {{channel}}',
+  },
+  footSwitches: {
+    title: 'Foot switches',
+    hint: 'Tap Learn, then press a switch that sends a control change (CC).',
+    latching: 'Latching switch',
+    latchingHint: 'Turn on if only every second press works.',
+  },
+  mappings: {
+    title: 'Learned mappings',
+    range: '{{min}} to {{max}}',
+    switch: 'Switch',
+    remove: 'Remove mapping',
+    unknownHint: 'Has no effect',
+    empty: 'No mappings yet',
+    emptyHint: 'To assign a knob, tap a value on Perform, then Learn.',
+  },
 };

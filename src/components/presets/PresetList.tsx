@@ -1,0 +1,76 @@
+import {FlashList, type FlashListRef, type ListRenderItem} from '@shopify/flash-list';
+import {useCallback, useEffect, useRef, useState, type ReactElement} from 'react';
+import {useScreenInsets} from '@/hooks/useScreenInsets';
+import {usePresetStore} from '@/hooks/useStores';
+import {SPACING} from '@/theme/metrics';
+import type {Preset} from '@/types/sound';
+import type {PresetAction} from './PresetActions';
+import {PresetEditDialog, type PresetEdit} from './PresetEditDialog';
+import {PresetRow} from './PresetRow';
+
+// By default the list holds its visible rows in place, which hides a row inserted above them.
+const POSITION_MAINTENANCE = {disabled: true};
+
+function getPresetId(preset: Preset): string {
+  return preset.id;
+}
+
+export function PresetList(): ReactElement {
+  const insets = useScreenInsets();
+  const presets = usePresetStore(state => state.presets);
+  const duplicatePreset = usePresetStore(state => state.duplicatePreset);
+  const listRef = useRef<FlashListRef<Preset>>(null);
+  const [openPresetId, setOpenPresetId] = useState<string | null>(null);
+  const [edit, setEdit] = useState<PresetEdit | null>(null);
+
+  // A saved, renamed or duplicated preset moves to the top, so the list follows it.
+  const newestPresetId = presets.at(0)?.id;
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [newestPresetId]);
+
+  const handleClose = useCallback((presetId: string) => {
+    setOpenPresetId(currentId => (currentId === presetId ? null : currentId));
+  }, []);
+
+  const handleAction = useCallback(
+    (action: PresetAction, preset: Preset) => {
+      setOpenPresetId(null);
+      if (action === 'duplicate') {
+        duplicatePreset(preset.id);
+      } else {
+        setEdit({action, preset});
+      }
+    },
+    [duplicatePreset],
+  );
+
+  const renderPreset = useCallback<ListRenderItem<Preset>>(
+    ({item}) => (
+      <PresetRow
+        preset={item}
+        isOpen={item.id === openPresetId}
+        onOpen={setOpenPresetId}
+        onClose={handleClose}
+        onAction={handleAction}
+      />
+    ),
+    [openPresetId, handleClose, handleAction],
+  );
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={presets}
+        keyExtractor={getPresetId}
+        renderItem={renderPreset}
+        maintainVisibleContentPosition={POSITION_MAINTENANCE}
+        onScrollBeginDrag={() => setOpenPresetId(null)}
+        contentContainerStyle={{paddingTop: SPACING.xs, paddingBottom: insets.bottom + SPACING.sm}}
+        testID="preset-list"
+      />
+      {edit && <PresetEditDialog {...edit} onClose={() => setEdit(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type {ReactElement} from 'react';
+import {Row} from '@/components/ui/Row';
+import {Slider} from '@/components/ui/Slider';
+import {SETTING_LIMITS} from '@/config/limits';
+import {useSettingsStore} from '@/hooks/useStores';
+import {ValueText} from './ValueText';
+
+interface SettingSliderProps {
+  name: keyof typeof SETTING_LIMITS;
+  label: string;
+  description?: string;
+  step: number;
+  formatValue(value: number): string;
+}
+
+export function SettingSlider({
+  name,
+  label,
+  description,
+  step,
+  formatValue,
+}: SettingSliderProps): ReactElement {
+  const value = useSettingsStore(state => state.settings[name]);
+  const updateSettings = useSettingsStore(state => state.updateSettings);
+  const {min, max} = SETTING_LIMITS[name];
+  const valueText = formatValue(value);
+  return (
+    <Row
+      label={label}
+      description={description}
+      trailing={
+        <ValueText aria-hidden testID={`value-${name}`}>
+          {valueText}
+        </ValueText>
+      }>
+      <Slider
+        label={label}
+        valueText={valueText}
+        value={value}
+        min={min}
+        max={max}
+        step={step}
+        onChange={newValue => updateSettings({[name]: newValue})}
+        testID={`slider-${name}`}
+      />
+    </Row>
+  );
+}

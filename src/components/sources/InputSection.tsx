@@ -1,0 +1,72 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ChoiceRow} from '@/components/settings/ChoiceRow';
+import {Row} from '@/components/ui/Row';
+import {Section} from '@/components/ui/Section';
+import {useAudioStore, useInstrumentStore, useSettingsStore} from '@/hooks/useStores';
+import {BUILT_IN_INPUT_ID, INSTRUMENT_INPUT_ID} from '@/types/audio';
+
+/** Marks the input in use, which differs from the stored choice while an interface is unplugged. */
+export function InputSection({onChooseInstrument}: {onChooseInstrument(): void}): ReactElement {
+  const {t} = useTranslation();
+  const {inputs, activeInputId, isFallback} = useAudioStore(state => state.route);
+  const isDenied = useAudioStore(state => state.microphonePermission === 'denied');
+  const loadedInstrument = useInstrumentStore(state =>
+    state.status === 'loaded' ? state.instrument : null,
+  );
+  const updateSettings = useSettingsStore(state => state.updateSettings);
+  const interfaceInputs = inputs.filter(({kind}) => kind === 'interface');
+
+  function selectInput(inputSource: string): void {
+    updateSettings({inputSource});
+  }
+
+  function getBuiltInDescription(): string | undefined {
+    if (isDenied) {
+      return t('sources.input.needsPermission');
+    }
+    return isFallback ? t('sources.input.fallback') : undefined;
+  }
+
+  return (
+    <Section title={t('sources.input.title')}>
+      <ChoiceRow
+        icon="mic"
+        label={t('sources.input.builtIn')}
+        description={getBuiltInDescription()}
+        isSelected={activeInputId === BUILT_IN_INPUT_ID}
+        disabled={isDenied}
+        onPress={() => selectInput(BUILT_IN_INPUT_ID)}
+        testID="input-builtin"
+      />
+      {interfaceInputs.map(({id, portName, channel}) => (
+        <ChoiceRow
+          key={id}
+          icon="log-in"
+          label={t('sources.input.channel', {channel})}
+          description={portName}
+          isSelected={activeInputId === id}
+          onPress={() => selectInput(id)}
+          testID={`input-interface-${channel}`}
+        />
+      ))}
+      {interfaceInputs.length === 0 && !isDenied && (
+        <Row
+          accessible
+          icon="slash"
+          label={t('sources.input.noInterface')}
+          description={t('sources.input.noInterfaceHint')}
+          testID="no-interface"
+        />
+      )}
+      <ChoiceRow
+        icon="music"
+        label={t('sources.input.instrument')}
+        description={loadedInstrument?.name}
+        isSelected={activeInputId === INSTRUMENT_INPUT_ID}
+        onPress={() => (loadedInstrument ? selectInput(INSTRUMENT_INPUT_ID) : onChooseInstrument())}
+        testID="input-instrument"
+      />
+    </Section>
+  );
+}

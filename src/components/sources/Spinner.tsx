@@ -1,0 +1,16 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, type StyleProp, type ViewStyle} from 'react-native';
+import {useColors} from '@/theme/useColors';
+
+export function Spinner({style}: {style?: StyleProp<ViewStyle>}): ReactElement {
+  const {t} = useTranslation();
+  const colors = useColors();
+  return (
+    <ActivityIndicator
+      aria-label={t('sources.instrument.loading')}
+      color={colors.textSecondary}
+      style={style}
+    />
+  );
+}
