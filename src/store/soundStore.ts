@@ -14,7 +14,13 @@ import {
   mergePresetContent,
 } from '@/services/presets/presetContent';
 import type {EffectType, ParamKey} from '@/types/effects';
-import type {AxisValues, ControlMode, GestureMapping, GestureSource} from '@/types/gesture';
+import {
+  CONTROL_MODES,
+  type AxisValues,
+  type ControlMode,
+  type GestureMapping,
+  type GestureSource,
+} from '@/types/gesture';
 import type {PresetContent, Sound} from '@/types/sound';
 import type {SettingsStore} from './settingsStore';
 
@@ -65,10 +71,11 @@ function isGestureDriven(sound: Sound, key: ParamKey): boolean {
 export function createSoundStore(options: SoundStoreOptions): SoundStore {
   const {initialSound, engine, host, settings} = options;
   const live = createLiveParameters(initialSound.values, engine, host);
+  // Hosts do not let an extension use the camera.
+  const modes = CONTROL_MODES.filter(mode => !host || mode !== 'camera');
 
-  /** Hosts do not let an extension use the camera. */
   function restrictMode<Value extends {controlMode: ControlMode}>(value: Value): Value {
-    return host && value.controlMode === 'camera' ? {...value, controlMode: 'off'} : value;
+    return modes.includes(value.controlMode) ? value : {...value, controlMode: 'off'};
   }
 
   return createStore<SoundState>((set, get) => {
@@ -114,8 +121,8 @@ export function createSoundStore(options: SoundStoreOptions): SoundStore {
       setParamTouched: live.setTouched,
       getLiveValue: key => live.getValues()[key],
       setGestureSource(key, source) {
-        const gestureMappings = assignGestureSource(get().sound.gestureMappings, key, source);
-        updateGestureControl({gestureMappings});
+        const mappings = get().sound.gestureMappings;
+        updateGestureControl({gestureMappings: assignGestureSource(mappings, key, source, modes)});
       },
       updateGestureMapping(key, mode, changes) {
         const mappings = get().sound.gestureMappings;

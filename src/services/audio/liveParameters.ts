@@ -74,15 +74,16 @@ export function createLiveParameters(
       const key = getMappingKey(mapping);
       const position = clamp(mapping.invert ? 1 - axisValue : axisValue, 0, 1);
       const value = mapControlPosition(PARAMS_BY_KEY[key], position, mapping, values[key]);
-      if (!Number.isFinite(value) || value === values[key] || isGestureSuspended(key)) {
+      if (!Number.isFinite(value) || isGestureSuspended(key)) {
         return;
       }
-      values[key] = value;
       if (host) {
+        // An unchanged value is sent again, because the unit drops those sent during a bounce.
         host.setGestureParam(key, value, smoothingMs);
-      } else {
+      } else if (value !== values[key]) {
         engine.setParam(key, value, smoothingMs);
       }
+      values[key] = value;
     },
   };
 }

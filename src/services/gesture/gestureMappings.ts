@@ -1,5 +1,10 @@
 import {PARAMS_BY_EFFECT, PARAMS_BY_KEY} from '@/config/effects';
-import {AXES_BY_MODE, getGestureMappingId, MODE_BY_SOURCE} from '@/config/gestureAxes';
+import {
+  AXES_BY_MODE,
+  GESTURE_MODES,
+  getGestureMappingId,
+  MODE_BY_SOURCE,
+} from '@/config/gestureAxes';
 import type {ParamKey} from '@/types/effects';
 import type {ControlMode, GestureAxis, GestureMapping, GestureSource} from '@/types/gesture';
 import type {Sound} from '@/types/sound';
@@ -20,16 +25,18 @@ export function findGestureMapping(
 }
 
 /**
- * Drives `key` from `source`, leaving the other mode's mapping in place. `none` clears both.
- * A new mapping inherits the range that the parameter already has in either mode.
+ * Drives `key` from `source`, leaving the other mode's mapping in place. A new mapping inherits
+ * the range that the parameter has in the other mode. `none` clears its mappings in `shownModes`.
  */
 export function assignGestureSource(
   mappings: GestureMapping[],
   key: ParamKey,
   source: GestureSource,
+  shownModes: readonly ControlMode[] = GESTURE_MODES,
 ): GestureMapping[] {
   if (source === 'none') {
-    return mappings.filter(mapping => getMappingKey(mapping) !== key);
+    const cleared = shownModes.map(mode => findGestureMapping(mappings, key, mode));
+    return mappings.filter(mapping => !cleared.includes(mapping));
   }
   const mode = MODE_BY_SOURCE[source];
   const existing = findGestureMapping(mappings, key, mode);

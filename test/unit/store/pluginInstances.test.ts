@@ -55,6 +55,20 @@ test.each([
   expect(unit.state.params['tremolo.rateHz']).toBe(expected);
 });
 
+test('clearing a tilt mapping keeps the hand mapping, which the panel does not show', () => {
+  const {sound} = addInstance('a');
+  sound.getState().setGestureSource('tremolo.rateHz', 'none');
+  const mappings = sound.getState().capturePreset().gestureMappings;
+  expect(mappings.filter(({param}) => param === 'rateHz')).toMatchObject([{source: 'handHeight'}]);
+});
+
+test('a tilt that the unit dropped during a bounce applies afterwards', () => {
+  const {unit} = addInstance('a', MOTION_STATE);
+  unit.setGestureParam.mockImplementationOnce(() => {});
+  modules.motion.replayGravity(tiltForward(50), 20);
+  expect(unit.state.params['tremolo.rateHz']).toBe(20);
+});
+
 test('a host change reaches the store without being written back', () => {
   const {unit, sound} = addInstance('a');
   unit.automateParam('autowah.cutoffHz', 1200);
