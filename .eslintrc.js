@@ -51,9 +51,10 @@ module.exports = {
   env: {es2022: true},
   ignorePatterns: ['build/', 'ios/', 'vendor/', 'test-results/', '**/nitrogen/generated/'],
   overrides: [
-    {files: ['*.ts', '*.tsx'], rules: {'@typescript-eslint/no-explicit-any': 'error'}},
+    {files: ['*.mts'], parser: '@typescript-eslint/parser', plugins: ['@typescript-eslint']},
+    {files: ['*.ts', '*.tsx', '*.mts'], rules: {'@typescript-eslint/no-explicit-any': 'error'}},
     {
-      files: ['*.ts', '*.tsx'],
+      files: ['*.ts', '*.tsx', '*.mts'],
       excludedFiles: ['test/**'],
       rules: {
         '@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}],

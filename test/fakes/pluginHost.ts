@@ -1,6 +1,6 @@
 import {DEFAULT_PARAM_VALUES} from '@/config/effects';
 import {createFakeEngine} from './audioBridge';
-import {createEventSource} from './eventSource';
+import {createEventSource} from '../../dev/eventSource';
 
 function createFakeInstance(id, panelState) {
   const engine = createFakeEngine();

@@ -1,4 +1,4 @@
-import {createEventSource} from './eventSource';
+import {createEventSource} from '../../dev/eventSource';
 
 export function createFakeSystem() {
   const permissions = {microphone: 'granted', camera: 'granted'};
