@@ -15,8 +15,11 @@ export interface Colors {
   shadow: string;
   text: string;
   textSecondary: string;
-  /** On a fill of `text`, `warning` or `danger`. */
+  /** On a fill of `text` or `danger`. */
   textInverse: string;
+  /** The fill of a control or notice that must be seen from a distance. */
+  highlight: string;
+  textOnHighlight: string;
   success: string;
   warning: string;
   warningSurface: string;
@@ -26,7 +29,8 @@ export interface Colors {
   accents: Record<EffectType, string>;
 }
 
-export type TextColor = 'text' | 'textSecondary' | 'textInverse' | 'success' | 'warning' | 'danger';
+export type TextColor =
+  'text' | 'textSecondary' | 'textInverse' | 'textOnHighlight' | 'success' | 'warning' | 'danger';
 
 export const LIGHT_COLORS: Colors = {
   background: '#FFFFFF',
@@ -41,6 +45,8 @@ export const LIGHT_COLORS: Colors = {
   text: '#0B0B0C',
   textSecondary: '#5C5C64',
   textInverse: '#FFFFFF',
+  highlight: '#FFC72C',
+  textOnHighlight: '#000000',
   success: '#13703A',
   warning: '#855400',
   warningSurface: '#FFF4D6',
@@ -68,6 +74,8 @@ export const DARK_COLORS: Colors = {
   text: '#F7F7F8',
   textSecondary: '#A4A4AC',
   textInverse: '#000000',
+  highlight: '#FFD24D',
+  textOnHighlight: '#000000',
   success: '#4ADE80',
   warning: '#FFD24D',
   warningSurface: '#261E06',

@@ -75,7 +75,7 @@ export function LearnRow({label, target, children}: LearnRowProps): ReactElement
           <Button
             label={buttonLabel}
             aria-label={`${buttonLabel}, ${targetName}`}
-            variant={isListening ? 'warning' : 'secondary'}
+            variant={isListening ? 'engaged' : 'secondary'}
             maxFontScale={COMPACT_FONT_SCALE}
             onPress={() => (isListening ? cancelLearning() : startLearning(target))}
             testID={`learn-${target.target}`}

@@ -15,12 +15,15 @@ interface ParameterControlProps {
   param: ParamDefinition;
   /** Tells apart two controls of one parameter that are on screen together. */
   testIDPrefix?: string;
+  /** Smaller text and no gaps, for the smallest plug-in panel. */
+  isDense?: boolean;
 }
 
 /** A parameter's name and live value, over its slider or its choices. */
 export const ParameterControl = memo(function Control({
   param,
   testIDPrefix = '',
+  isDense = false,
 }: ParameterControlProps): ReactElement {
   const {key, choices} = param;
   const {getName, formatValue, formatValueWithUnit} = useParameterText();
@@ -29,6 +32,7 @@ export const ParameterControl = memo(function Control({
   const setValue = useSoundStore(state => state.setValue);
   const setParamTouched = useSoundStore(state => state.setParamTouched);
   const name = getName(param);
+  const textVariant = isDense ? 'captionStrong' : 'label';
 
   function selectChoice(index: number): void {
     setParamTouched(key, true);
@@ -37,16 +41,16 @@ export const ParameterControl = memo(function Control({
   }
 
   return (
-    <View style={styles.control}>
-      <View style={styles.header}>
-        <Text variant="label" style={styles.name}>
+    <View style={!isDense && styles.control}>
+      <View style={[styles.header, isDense && !choices && styles.denseSliderHeader]}>
+        <Text variant={textVariant} numberOfLines={isDense ? 1 : undefined} style={styles.name}>
           {name}
         </Text>
         <Text
-          variant="value"
+          variant={textVariant}
           aria-hidden
           testID={`${testIDPrefix}value-${key}`}
-          style={{color: accentColor}}>
+          style={[styles.value, {color: accentColor}]}>
           {formatValueWithUnit(param, value)}
         </Text>
       </View>
@@ -80,5 +84,7 @@ export const ParameterControl = memo(function Control({
 const styles = StyleSheet.create({
   control: {gap: SPACING.xs},
   header: {flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm},
+  denseSliderHeader: {marginBottom: -SPACING.sm},
   name: {flex: 1},
+  value: {fontVariant: ['tabular-nums']},
 });

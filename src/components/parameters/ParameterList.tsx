@@ -8,16 +8,23 @@ import {ParameterControl} from './ParameterControl';
 interface ParameterListProps {
   columnCount: number;
   testIDPrefix?: string;
+  isDense?: boolean;
 }
 
 /** A grid of the current effect's controls. */
-export function ParameterList({columnCount, testIDPrefix}: ParameterListProps): ReactElement {
+export function ParameterList({
+  columnCount,
+  testIDPrefix,
+  isDense,
+}: ParameterListProps): ReactElement {
   const effect = useSoundStore(state => state.sound.effect);
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, isDense && styles.denseGrid]}>
       {PARAMS_BY_EFFECT[effect].map(param => (
-        <View key={param.key} style={[styles.cell, {width: `${100 / columnCount}%`}]}>
-          <ParameterControl param={param} testIDPrefix={testIDPrefix} />
+        <View
+          key={param.key}
+          style={[isDense ? styles.denseCell : styles.cell, {width: `${100 / columnCount}%`}]}>
+          <ParameterControl param={param} testIDPrefix={testIDPrefix} isDense={isDense} />
         </View>
       ))}
     </View>
@@ -26,5 +33,7 @@ export function ParameterList({columnCount, testIDPrefix}: ParameterListProps): 
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, marginHorizontal: -SPACING.md},
+  denseGrid: {rowGap: 0, marginHorizontal: -SPACING.sm},
   cell: {paddingHorizontal: SPACING.md},
+  denseCell: {paddingHorizontal: SPACING.sm},
 });

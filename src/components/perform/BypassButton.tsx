@@ -16,7 +16,7 @@ export function BypassButton({hasLabel = true}: {hasLabel?: boolean}): ReactElem
       aria-label={label}
       label={hasLabel ? label : undefined}
       icon="power"
-      variant={isBypassed ? 'warning' : 'secondary'}
+      variant={isBypassed ? 'engaged' : 'secondary'}
       maxFontScale={COMPACT_FONT_SCALE}
       onPress={() => setBypass(!isBypassed)}
       testID="bypass"

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon} from '@/components/ui/Icon';
 import {useIsVisible} from '@/hooks/useIsVisible';
 import {useMeasuredSize, type Size} from '@/hooks/useMeasuredSize';
 import {useCameraStore, useHandStore, useModules} from '@/hooks/useStores';
@@ -59,7 +58,7 @@ export function CameraStage(): ReactElement {
     };
     return (
       <StageMessage
-        picture={<Icon name="camera-off" size={28} color="textSecondary" />}
+        picture="camera-off"
         title={t(`perform.camera.${status}.title`)}
         hint={t(`perform.camera.${status}.hint`)}
         action={actions[status]}

@@ -3,7 +3,7 @@ import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
 import {useColors} from '@/theme/useColors';
 import {createSkeletonPaths} from './skeletonPaths';
 
-const VIEW_BOX = {width: 230, height: 100};
+const MAX_HEIGHT = 120;
 
 // prettier-ignore
 const OPEN_HAND_POINTS = [
@@ -24,14 +24,10 @@ const TILT_ARROWS =
   'M141 66Q133 46 145 27M139 28L145 27L146 33M219 34Q227 54 215 73M221 72L215 73L214 67';
 
 /** A tracked hand and a tilting phone: the two ways to play. */
-export function GestureIllustration({width}: {width: number}): ReactElement {
+export function GestureIllustration({maxHeight}: {maxHeight: number}): ReactElement {
   const colors = useColors();
   return (
-    <Svg
-      width={width}
-      height={(width * VIEW_BOX.height) / VIEW_BOX.width}
-      viewBox={`0 0 ${VIEW_BOX.width} ${VIEW_BOX.height}`}
-      aria-hidden>
+    <Svg width="88%" height={Math.min(maxHeight, MAX_HEIGHT)} viewBox="0 0 230 100" aria-hidden>
       <G
         fill="none"
         stroke={colors.outline}

@@ -23,7 +23,7 @@ export function HoldButton({hasLabel = true, style}: HoldButtonProps): ReactElem
       aria-label={label}
       label={hasLabel ? label : undefined}
       icon="pause"
-      variant={isHeld ? 'warning' : 'secondary'}
+      variant={isHeld ? 'engaged' : 'secondary'}
       maxFontScale={COMPACT_FONT_SCALE}
       // A foot switch can engage Hold in any mode, and the button must then release it.
       disabled={isModeOff && !isHeld}

@@ -11,7 +11,7 @@ import {SPACING} from '@/theme/metrics';
 import {useColors} from '@/theme/useColors';
 import {AnimatedRect} from './animatedShapes';
 
-const BAR_WIDTH = 12;
+const BAR_WIDTH = 10;
 const SEGMENT_PITCH = 7;
 const SEGMENT_GAP = 2;
 const FLOOR_DB = -60;
@@ -21,8 +21,8 @@ const RELEASE_STEP = 0.02;
 type MeterZone = 'silent' | 'normal' | 'high' | 'peak';
 
 const ZONE_COLORS = {
-  silent: 'success',
-  normal: 'success',
+  silent: 'text',
+  normal: 'text',
   high: 'warning',
   peak: 'danger',
 } as const;

@@ -2,7 +2,9 @@ import type {ComponentType, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ParameterList} from '@/components/parameters/ParameterList';
 import {Card} from '@/components/ui/Card';
-import {useFormFactor, type FormFactor} from '@/hooks/useRootSize';
+import {PARAMS_BY_EFFECT} from '@/config/effects';
+import {useFormFactor, useRootSize, type FormFactor} from '@/hooks/useRootSize';
+import {useSoundStore} from '@/hooks/useStores';
 import {SPACING} from '@/theme/metrics';
 import {BypassButton} from './BypassButton';
 import {EffectSelector} from './EffectSelector';
@@ -12,19 +14,26 @@ import type {ReadoutProps} from './Readout';
 import {SavePresetButton} from './SavePresetButton';
 import {Stage} from './Stage';
 
+const MIN_TALL_PHONE_HEIGHT = 840;
+
 interface LayoutProps {
   onReadoutPress: ReadoutProps['onPress'];
 }
 
 function PhonePortraitLayout({onReadoutPress}: LayoutProps): ReactElement {
+  const isTall = useRootSize().height >= MIN_TALL_PHONE_HEIGHT;
   return (
-    <View style={phoneStyles.column}>
+    <View style={[phoneStyles.column, isTall && phoneStyles.tallColumn]}>
       <PerformHeader />
       <PerformBanners />
       <EffectSelector />
-      <Readouts variant="narrow" onPress={onReadoutPress} style={phoneStyles.readoutRow} />
+      <Readouts
+        variant="narrow"
+        onPress={onReadoutPress}
+        style={[phoneStyles.readoutRow, isTall && phoneStyles.tallReadoutRow]}
+      />
       <Stage />
-      <GestureControls />
+      <GestureControls style={isTall && phoneStyles.tallControls} />
     </View>
   );
 }
@@ -36,9 +45,11 @@ function PhoneLandscapeLayout({onReadoutPress}: LayoutProps): ReactElement {
         <EffectSelector style={phoneStyles.fill} />
         <BypassButton />
       </View>
-      <PerformBanners />
-      <View style={[phoneStyles.row, phoneStyles.body]}>
-        <Stage />
+      <View style={phoneStyles.body}>
+        <View style={phoneStyles.stageColumn}>
+          <PerformBanners />
+          <Stage />
+        </View>
         <Readouts variant="wide" onPress={onReadoutPress} style={phoneStyles.side} />
       </View>
       <View style={phoneStyles.row}>
@@ -54,10 +65,12 @@ function PhoneLandscapeLayout({onReadoutPress}: LayoutProps): ReactElement {
   );
 }
 
+/** Always two rows, so that changing the effect moves nothing else. */
 function TabletParameters(): ReactElement {
+  const paramCount = useSoundStore(({sound}) => PARAMS_BY_EFFECT[sound.effect].length);
   return (
     <Card style={tabletStyles.parameters}>
-      <ParameterList columnCount={2} testIDPrefix="perform-" />
+      <ParameterList columnCount={Math.ceil(paramCount / 2)} testIDPrefix="perform-" />
     </Card>
   );
 }
@@ -117,7 +130,11 @@ const phoneStyles = StyleSheet.create({
   column: {flexGrow: 1, gap: SPACING.sm},
   row: {flexDirection: 'row', gap: SPACING.sm},
   readoutRow: {height: 128, flexDirection: 'row', gap: SPACING.sm},
-  body: {flex: 1, minHeight: 168},
+  body: {flexGrow: 1, minHeight: 200, flexDirection: 'row', gap: SPACING.sm},
+  stageColumn: {flex: 1, gap: SPACING.sm},
+  tallColumn: {gap: SPACING.md},
+  tallReadoutRow: {height: 136},
+  tallControls: {minHeight: 48, marginBottom: SPACING.xs},
   side: {width: '42%', gap: SPACING.sm},
   preset: {flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md},
 });
@@ -130,11 +147,8 @@ const tabletStyles = StyleSheet.create({
   readoutColumn: {width: '42%', gap: SPACING.lg},
   readoutRow: {flex: 1, flexDirection: 'row', gap: SPACING.lg},
   controls: {minHeight: 56},
-  // As high with two parameters as with four, so that changing the effect moves nothing.
   parameters: {
-    minHeight: 184,
-    justifyContent: 'center',
     paddingHorizontal: SPACING.xl,
-    paddingVertical: SPACING.md,
+    paddingVertical: SPACING.lg,
   },
 });

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Card} from '@/components/ui/Card';
 import {Text} from '@/components/ui/Text';
 import {useIsTablet} from '@/hooks/useRootSize';
@@ -13,20 +13,20 @@ import {StageMessage} from './StageMessage';
 import {TiltStage} from './TiltStage';
 
 /** What the current control mode senses, between the input and output meters. */
-export function Stage({style}: {style?: StyleProp<ViewStyle>}): ReactElement {
+export function Stage(): ReactElement {
   const {t} = useTranslation();
   const isTablet = useIsTablet();
   const mode = useSoundStore(state => state.sound.controlMode);
   const hasMotion = useTiltStore(state => state.availability === 'available');
   return (
-    <Card style={[styles.card, isTablet && styles.tabletCard, style]}>
+    <Card style={[styles.card, isTablet && styles.tabletCard]}>
       <LevelMeter channel="input" />
       <View style={styles.content}>
         {mode === 'camera' && <CameraStage />}
         {mode === 'motion' && <TiltStage />}
         {mode === 'off' && (
           <StageMessage
-            picture={<GestureIllustration width={isTablet ? 280 : 210} />}
+            picture={GestureIllustration}
             title={t('perform.off.title')}
             hint={t(hasMotion ? 'perform.off.hint' : 'perform.off.cameraOnlyHint')}
             testID="gestures-off"
@@ -49,7 +49,7 @@ export function Stage({style}: {style?: StyleProp<ViewStyle>}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {flex: 1, minHeight: 150, flexDirection: 'row'},
+  card: {flex: 1, minHeight: 132, flexDirection: 'row'},
   tabletCard: {padding: SPACING.sm},
   content: {flex: 1, gap: SPACING.xs, paddingVertical: SPACING.sm},
   note: {textAlign: 'center'},

@@ -1,15 +1,18 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ComponentType, ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Button} from '@/components/ui/Button';
+import {Icon, type IconName} from '@/components/ui/Icon';
 import {Text} from '@/components/ui/Text';
 import {useMeasuredSize} from '@/hooks/useMeasuredSize';
 import {SPACING} from '@/theme/metrics';
 
-/** Below this height the picture gives its room to the text. */
-const MIN_HEIGHT_WITH_PICTURE = 200;
+/** The picture gets the height that the text and the button leave. */
+const TEXT_HEIGHT = 104;
+const BUTTON_HEIGHT = 56;
+const MIN_PICTURE_HEIGHT = 40;
 
 interface StageMessageProps {
-  picture: ReactNode;
+  picture: IconName | ComponentType<{maxHeight: number}>;
   title: string;
   hint: string;
   action?: {label: string; onPress(): void};
@@ -19,20 +22,26 @@ interface StageMessageProps {
 
 /** Fills the place of the camera preview or the tilt bubble. */
 export function StageMessage({
-  picture,
+  picture: Picture,
   title,
   hint,
   action,
   testID,
 }: StageMessageProps): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
+  const pictureHeight = (size?.height ?? 0) - TEXT_HEIGHT - (action ? BUTTON_HEIGHT : 0);
   return (
     <View onLayout={handleLayout} testID={testID} style={styles.frame}>
       <ScrollView
         alwaysBounceVertical={false}
         style={StyleSheet.absoluteFill}
         contentContainerStyle={styles.content}>
-        {size && size.height >= MIN_HEIGHT_WITH_PICTURE && picture}
+        {pictureHeight >= MIN_PICTURE_HEIGHT &&
+          (typeof Picture === 'string' ? (
+            <Icon name={Picture} size={28} color="textSecondary" />
+          ) : (
+            <Picture maxHeight={pictureHeight} />
+          ))}
         <View accessible style={styles.texts}>
           <Text variant="label" style={styles.text}>
             {title}

@@ -20,7 +20,7 @@ export function StageNotice({text, tone, testID}: StageNoticeProps): ReactElemen
       <View style={[styles.pill, styles[tone]]}>
         <Text
           variant={tone === 'warning' ? 'label' : 'captionStrong'}
-          color="textInverse"
+          color={tone === 'warning' ? 'textOnHighlight' : 'textInverse'}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           testID={testID}
           style={styles.text}>
@@ -40,6 +40,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   pill: {paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADIUS.control},
   info: {backgroundColor: colors.text},
-  warning: {backgroundColor: colors.warning},
+  warning: {backgroundColor: colors.highlight},
   text: {textAlign: 'center'},
 }));

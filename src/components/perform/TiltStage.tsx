@@ -7,6 +7,8 @@ import {CenterButton} from './CenterButton';
 import {MotionUnavailable} from './MotionUnavailable';
 import {TiltBubble} from './TiltBubble';
 
+const BUTTON_WIDTH = 104;
+
 /** The bubble with Center beside or below it, whichever leaves the bubble larger. */
 export function TiltStage(): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
@@ -14,7 +16,7 @@ export function TiltStage(): ReactElement {
   if (!isAvailable) {
     return <MotionUnavailable />;
   }
-  const isWide = size !== null && size.width > size.height + MIN_TARGET_SIZE;
+  const isWide = size !== null && size.width - BUTTON_WIDTH > size.height - MIN_TARGET_SIZE;
   return (
     <View onLayout={handleLayout} style={[styles.stage, isWide && styles.wideStage]}>
       <TiltBubble />
@@ -26,5 +28,5 @@ export function TiltStage(): ReactElement {
 const styles = StyleSheet.create({
   stage: {flex: 1, gap: SPACING.sm},
   wideStage: {flexDirection: 'row'},
-  button: {alignSelf: 'center'},
+  button: {minWidth: BUTTON_WIDTH, alignSelf: 'center'},
 });

@@ -10,7 +10,7 @@ const CONTENT_COLORS = {
   primary: 'textInverse',
   secondary: 'text',
   plain: 'textSecondary',
-  warning: 'textInverse',
+  engaged: 'textOnHighlight',
   destructive: 'textInverse',
 } satisfies Record<string, TextColor>;
 
@@ -65,6 +65,6 @@ const useStyles = createThemedStyles(colors => ({
   primary: {backgroundColor: colors.text},
   secondary: {backgroundColor: colors.control},
   plain: {backgroundColor: 'transparent'},
-  warning: {backgroundColor: colors.warning},
+  engaged: {backgroundColor: colors.highlight},
   destructive: {backgroundColor: colors.danger},
 }));

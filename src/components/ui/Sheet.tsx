@@ -17,8 +17,7 @@ import {getCardStyle} from './Card';
 import {Overlay} from './Overlay';
 import {Text} from './Text';
 
-const FULL_HEIGHT = ['100%'];
-const PARTIAL_HEIGHT = ['92%'];
+const MIN_HEADER_HEIGHT = 68;
 
 interface SheetTitles {
   title: string;
@@ -101,8 +100,15 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const safeArea = useSafeAreaInsets();
-  const {width} = useRootSize();
-  const isShort = useFormFactor() === 'phoneLandscape';
+  const {width, height} = useRootSize();
+  const topMargin = useFormFactor() === 'phoneLandscape' ? SPACING.sm : SPACING.xxl + SPACING.md;
+  const sheetHeight = height - safeArea.top - topMargin;
+  const snapPoints = useMemo(() => [sheetHeight], [sheetHeight]);
+  // The library limits the content's height only after its first layout, too late to scroll it.
+  const contentBounds = {
+    maxHeight: sheetHeight - MIN_HEADER_HEIGHT,
+    paddingBottom: safeArea.bottom,
+  };
   const titles = useMemo(() => ({title, subtitle}), [title, subtitle]);
   const marginHorizontal = Math.max((width - maxWidth) / 2, safeArea.left, safeArea.right);
   useAnnouncement(title);
@@ -110,8 +116,7 @@ export function Sheet({
     <Overlay label={title} onEscape={onClose} testID={testID}>
       <SheetTitlesContext value={titles}>
         <BottomSheet
-          snapPoints={isShort ? FULL_HEIGHT : PARTIAL_HEIGHT}
-          topInset={safeArea.top + SPACING.sm}
+          snapPoints={snapPoints}
           enableDynamicSizing={false}
           enablePanDownToClose
           enableContentPanningGesture={false}
@@ -124,7 +129,7 @@ export function Sheet({
           backdropComponent={SheetBackdrop}
           onClose={onClose}
           style={{marginHorizontal}}>
-          <View style={[styles.fill, {paddingBottom: safeArea.bottom}]}>{children}</View>
+          <View style={[styles.fill, contentBounds]}>{children}</View>
         </BottomSheet>
       </SheetTitlesContext>
     </Overlay>

@@ -20,6 +20,7 @@ export function Text({variant = 'body', color = 'text', style, ...props}: TextPr
   return (
     <NativeText
       allowFontScaling={allowFontScaling}
+      lineBreakStrategyIOS="standard"
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles[variant], {color: colors[color]}, style]}
       {...props}

@@ -22,8 +22,8 @@ export const perform: typeof english = {
   },
   off: {
     title: 'ジェスチャーはオフです',
-    hint: 'カメラかモーションを選んで演奏。数値をタップすると直接調整できます。',
-    cameraOnlyHint: 'カメラを選んで演奏。数値をタップすると直接調整できます。',
+    hint: 'カメラかモーションで演奏できます。\n数値はタップして調整できます。',
+    cameraOnlyHint: 'カメラで演奏できます。\n数値はタップして調整できます。',
   },
   camera: {
     preview: 'カメラのプレビュー',
