@@ -46,7 +46,16 @@ function checkBytecode(target: Target, bundlePath: string, report: Report): void
   }
   const compilerPath = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[host]}/hermesc`;
   const bytecodePath = `${bundlePath}.hbc`;
-  runTool(compilerPath, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath]);
+  // The Xcode phases set SOURCEMAP_FILE, which likewise moves debug information out of the bytecode.
+  runTool(compilerPath, [
+    '-emit-binary',
+    '-O',
+    '-w',
+    '-output-source-map',
+    '-out',
+    bytecodePath,
+    bundlePath,
+  ]);
 
   const {size} = statSync(bytecodePath);
   report.addNote(`${entryFile}: ${formatSize(size)} of Hermes bytecode`);

@@ -1,5 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
-import {parse, parseOpenStep} from 'plist';
+import {parse as parseOpenStep} from '@bacons/xcode/json';
+import {parse} from 'plist';
 import type {Report} from './report';
 import {readText} from './repository';
 import {TARGETS, type Target} from './targets';
@@ -15,6 +16,15 @@ const COMPONENT = 'NSExtension/NSExtensionAttributes/AudioComponents/0';
 
 function readPropertyList(filePath: string): Dictionary {
   return parse(readXml(filePath)) as Dictionary;
+}
+
+function readStringsFile(filePath: string): Dictionary {
+  try {
+    // A strings file is an OpenStep dictionary, like a project file, without the outer braces.
+    return parseOpenStep(`// !$*UTF8*$!\n{${readText(filePath)}}`);
+  } catch (error) {
+    throw new Error(`${filePath}: ${error}`);
+  }
 }
 
 /** The keys of `expectedValues` are paths into the property list, separated by slashes. */
@@ -36,8 +46,7 @@ function checkLocalizations({name, localizedKeys}: Target, report: Report): void
   localizedKeys.forEach(key => report.expect(info[key], `ios/${name}/Info.plist lacks ${key}`));
   for (const language of LANGUAGES) {
     const filePath = `ios/${name}/${language}.lproj/InfoPlist.strings`;
-    // A strings file is an OpenStep dictionary without its braces.
-    const strings = parseOpenStep(`{${readText(filePath)}}`) as Dictionary;
+    const strings = readStringsFile(filePath);
     localizedKeys.forEach(key => report.expect(strings[key], `${filePath} lacks ${key}`));
   }
 }

@@ -64,9 +64,18 @@ export function createHandPoseAdapter(dependencies: HandPoseDependencies): HandP
     }
   }
 
+  // vision-camera skips `stop` for a session that is not running, and iOS resumes an interrupted
+  // session by itself. A foot switch that ends Camera mode in the background would leave it on.
+  function handleSessionStarted(): void {
+    if (!activeRequest) {
+      session?.stop();
+    }
+  }
+
   async function openSession(): Promise<CameraSession> {
     session = await createSession();
     session.addOnErrorListener(handleSessionError);
+    session.addOnStartedListener(handleSessionStarted);
     return session;
   }
 

@@ -5,12 +5,23 @@ const DETECTOR_OUTPUT = {name: 'detector'};
 const EMPTY_DETECTION = {timestampMs: 5, width: 720, height: 1280, isFrontCamera: true, hands: []};
 
 function createFixture() {
-  const device = {orientation: 'portrait', emitDetection: null, emitError: null};
+  const device = {
+    orientation: 'portrait',
+    emitDetection: null,
+    emitError: null,
+    resumeSession: null,
+  };
   const session = {
     isRunning: false,
     configure: jest.fn(async () => []),
     start: jest.fn(async () => (session.isRunning = true)),
     stop: async () => (session.isRunning = false),
+    addOnStartedListener(listener) {
+      device.resumeSession = () => {
+        session.isRunning = true;
+        listener();
+      };
+    },
     addOnErrorListener(listener) {
       device.emitError = error => {
         session.isRunning = false;
@@ -71,6 +82,25 @@ describe('starting and stopping the camera', () => {
     handPose.stop();
 
     expect(session.isRunning).toBe(false);
+  });
+
+  it('stops the camera again when iOS resumes it after stop', async () => {
+    const {handPose, session, device} = createFixture();
+    await handPose.start('front');
+    handPose.stop();
+
+    device.resumeSession();
+
+    expect(session.isRunning).toBe(false);
+  });
+
+  it('lets iOS resume a camera that is still in use', async () => {
+    const {handPose, session, device} = createFixture();
+    await handPose.start('front');
+
+    device.resumeSession();
+
+    expect(session.isRunning).toBe(true);
   });
 
   it('switches cameras within one session', async () => {
