@@ -1,0 +1,22 @@
+import {expect, test as baseTest} from '@playwright/test';
+import {RigDriver} from './RigDriver';
+
+export const test = baseTest.extend<{rig: RigDriver; failOnBrowserError: void}>({
+  failOnBrowserError: [
+    async ({context}, use) => {
+      const errors = [];
+      context.on('weberror', webError => errors.push(webError.error().stack));
+      context.on('console', message => {
+        if (message.type() === 'error') {
+          errors.push(`${message.text()} (${message.location().url})`);
+        }
+      });
+      await use();
+      expect(errors, 'page errors and console errors').toEqual([]);
+    },
+    {auto: true},
+  ],
+  rig: ({page}, use) => use(new RigDriver(page)),
+});
+
+export {expect};
