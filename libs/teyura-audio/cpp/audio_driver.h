@@ -30,6 +30,8 @@ struct AudioHardware {
 struct SessionConfig {
   bool allowsRecording = false;
   int preferredBufferFrames = 256;
+  /// The system's mode for unprocessed input also lowers the output level.
+  bool needsUnprocessedInput = true;
 
   bool operator==(const SessionConfig&) const = default;
 };

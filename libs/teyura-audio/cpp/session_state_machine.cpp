@@ -6,7 +6,7 @@ namespace teyura {
 namespace {
 
 constexpr int kFirstRetryDelayMs = 100;
-constexpr int kStableRunMs = 2000;
+constexpr int kHealthCheckIntervalMs = 2000;
 
 }  // namespace
 
@@ -23,7 +23,9 @@ void SessionStateMachine::setBufferFrames(int frameCount) {
 }
 
 void SessionStateMachine::setInputSource(const std::string& inputId) {
-  if (inputSelector_.requestInput(inputId)) reconcileWithoutBackoff();
+  if (!inputSelector_.requestInput(inputId)) return;
+  requestedSession_.needsUnprocessedInput = inputId != kInstrumentInputId;
+  reconcileWithoutBackoff();
 }
 
 void SessionStateMachine::setMonitoring(bool isEnabled) {
@@ -57,6 +59,11 @@ void SessionStateMachine::handleHardwareChange() {
   }
 }
 
+void SessionStateMachine::handleEngineConfigurationChange() {
+  driver_.stopEngine();
+  handleHardwareChange();
+}
+
 void SessionStateMachine::handleInterruptionBegan() {
   if (!isStarted_) return;
   driver_.stopEngine();
@@ -80,11 +87,18 @@ void SessionStateMachine::handleMediaServicesReset() {
 
 void SessionStateMachine::handleTimeout() {
   if (state_ == EngineState::kRunning) {
-    attemptCount_ = 0;
+    checkRunningEngine();
   } else if (state_ == EngineState::kStarting) {
     attemptStart();
     publishState();
   }
+}
+
+// The system can stop the engine or change the route without a notification.
+void SessionStateMachine::checkRunningEngine() {
+  if (driver_.isEngineRunning()) attemptCount_ = 0;
+  driver_.startTimer(kHealthCheckIntervalMs);
+  handleHardwareChange();
 }
 
 void SessionStateMachine::resumeEngine() {
@@ -125,7 +139,7 @@ void SessionStateMachine::attemptStart() {
   hasEngineRun_ = true;
   // The system may grant a buffer size only once the hardware runs, and posts no notification.
   hardware_.bufferFrames = driver_.readHardware().bufferFrames;
-  driver_.startTimer(kStableRunMs);
+  driver_.startTimer(kHealthCheckIntervalMs);
 }
 
 void SessionStateMachine::scheduleRetry() {

@@ -29,8 +29,10 @@ class SessionStateMachine {
   void overrideHowlGuard();
   void setInstrumentLoaded(bool isLoaded);
 
-  /// A route change or an engine configuration change.
+  /// Always sets the mute, so the platform may mute as a precaution before this call.
   void handleHardwareChange();
+  /// The hardware format of the current engine changed, whether or not that has stopped it yet.
+  void handleEngineConfigurationChange();
   void handleInterruptionBegan();
   void handleInterruptionEnded();
   void handleForeground();
@@ -39,6 +41,7 @@ class SessionStateMachine {
   void handleTimeout();
 
  private:
+  void checkRunningEngine();
   void resumeEngine();
   void reconcileWithoutBackoff();
   void reconcileEngine();

@@ -1,11 +1,12 @@
 import type {CodegenTypes} from 'react-native';
-import {mapParams, PARAMS_BY_KEY} from '@/config/effects';
+import {PARAMS_BY_KEY} from '@/config/effects';
 import {EFFECT_TYPES, GLOBAL_PARAMETER_ROWS} from '@/config/parameterTable';
 import type {AudioBridge} from '@/native/AudioBridge';
-import type {AudioRoute, InstrumentInfo, Levels} from '@/types/audio';
+import {convertLevels} from '@/native/levels';
+import type {AudioRoute, InstrumentInfo} from '@/types/audio';
 import type {Subscribe} from '@/types/events';
 import {listMidiSources} from './midiSources';
-import type {NativeLevels, Spec} from './NativeTeyuraAudio';
+import type {Spec} from './NativeTeyuraAudio';
 
 const [EFFECT_ROW, BYPASS_ROW, , INPUT_GAIN_ROW] = GLOBAL_PARAMETER_ROWS;
 const OMNI_CHANNEL = 0;
@@ -33,10 +34,6 @@ function forwardEvent<Payload>(
   addListener: CodegenTypes.EventEmitter<Payload>,
 ): Subscribe<Payload> {
   return mapEvent(addListener, payload => payload);
-}
-
-function convertLevels({input, output, values}: NativeLevels): Levels {
-  return {input, output, values: mapParams((_param, index) => values[index])};
 }
 
 function compareInstruments(first: InstrumentInfo, second: InstrumentInfo): number {

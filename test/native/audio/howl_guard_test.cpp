@@ -123,6 +123,7 @@ TEST_CASE_FIXTURE(SessionFixture,
       [&] { machine.handleInterruptionBegan(); },
       [&] { machine.handleInterruptionEnded(); },
       [&] { machine.handleForeground(); },
+      [&] { machine.handleEngineConfigurationChange(); },
       [&] { machine.handleMediaServicesReset(); },
       [&] { plugInterface(); },
       [&] { unplugInterface(); },
@@ -145,4 +146,11 @@ TEST_CASE_FIXTURE(SessionFixture,
     }
   }
   CHECK(guardedStepCount > 1000);
+}
+
+TEST_CASE_FIXTURE(InterfaceFixture,
+                  "a safe route change removes the platform's precautionary mute") {
+  driver.setInputMuted(true);
+  machine.handleHardwareChange();
+  CHECK_FALSE(driver.isInputMuted);
 }

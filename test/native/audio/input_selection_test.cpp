@@ -156,3 +156,14 @@ TEST_CASE_FIXTURE(SessionFixture,
   machine.start(true);
   CHECK(getRoute().activeInputId == "usb#4");
 }
+
+TEST_CASE_FIXTURE(InterfaceFixture, "the instrument plays outside the mode for unprocessed input") {
+  machine.setInputSource("instrument");
+  CHECK_FALSE(driver.activations.back().needsUnprocessedInput);
+}
+
+TEST_CASE_FIXTURE(InterfaceFixture, "a live input after the instrument is unprocessed again") {
+  machine.setInputSource("instrument");
+  machine.setInputSource("usb#1");
+  CHECK(driver.activations.back().needsUnprocessedInput);
+}

@@ -120,3 +120,8 @@ TEST_CASE_FIXTURE(InterfaceFixture,
   plugInterface();
   CHECK(driver.isEngineRunning());
 }
+
+TEST_CASE_FIXTURE(InterfaceFixture, "a configuration change rebuilds an engine that still runs") {
+  machine.handleEngineConfigurationChange();
+  CHECK(driver.startCount == 2);
+}
