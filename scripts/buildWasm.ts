@@ -1,11 +1,15 @@
 import {chmodSync, statSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
-import {assertToolsInstalled, CLANG, REPOSITORY_ROOT, runCommand, runScript} from './native/tools';
+import {
+  assertToolsInstalled,
+  CLANG,
+  REPOSITORY_ROOT,
+  runCommand,
+  runScript,
+  WASM_TOOLS,
+} from './native/tools';
 import {generateParameterHeader, PARAMETER_HEADER_PATH} from './wasm/parameterHeader';
 import {computeSourceHash, listWasmModules, type WasmModule} from './wasm/wasmModules';
-
-const debianPackages =
-  'clang-19 lld-19 wasi-libc libc++-19-dev-wasm32 libc++abi-19-dev-wasm32 libclang-rt-19-dev-wasm32';
 
 function buildModule(wasmModule: WasmModule): void {
   const sourceHash = computeSourceHash(wasmModule);
@@ -24,9 +28,6 @@ runScript(() => {
   if (wasmModules.length === 0) {
     throw new Error(`dev/wasm/${moduleName}/module.json does not exist.`);
   }
-  assertToolsInstalled([
-    {command: CLANG.command, debianPackages},
-    {command: 'wasm-ld-19', debianPackages},
-  ]);
+  assertToolsInstalled(WASM_TOOLS);
   wasmModules.forEach(buildModule);
 });

@@ -1,9 +1,11 @@
+import {checkAgreement} from './native/checkAgreement';
 import {checkFormat} from './native/checkFormat';
 import {listSuites, runSuite} from './native/runSuites';
 import {runScript} from './native/tools';
 
 const checks = new Map<string, () => void>([
   ['format', checkFormat],
+  ['agreement', checkAgreement],
   ...listSuites().map(suite => [suite, () => runSuite(suite)] as const),
 ]);
 

@@ -10,6 +10,34 @@ export interface Tool {
 
 export const CLANG: Tool = {command: 'clang++-19', debianPackages: 'clang-19 libclang-rt-19-dev'};
 
+export const WASM_TOOLS: readonly Tool[] = [CLANG.command, 'wasm-ld-19'].map(command => ({
+  command,
+  debianPackages:
+    'clang-19 lld-19 wasi-libc libc++-19-dev-wasm32 libc++abi-19-dev-wasm32 libclang-rt-19-dev-wasm32',
+}));
+
+export const ENGINE_ARGUMENTS = ['-Ilibs/teyura-dsp/include', 'libs/teyura-dsp/src/teyura.cpp'];
+
+/** Without fused multiply-add, every platform rounds alike. */
+export const RELEASE_FLAGS = ['-std=c++20', '-O3', '-DNDEBUG', '-ffp-contract=off'];
+
+export const NATIVE_RELEASE_FLAGS = [
+  ...RELEASE_FLAGS,
+  ...(process.arch === 'x64' ? ['-msse4.1'] : []),
+];
+
+export const WASM_FLAGS = [
+  '--target=wasm32-wasi',
+  ...RELEASE_FLAGS,
+  '-fno-exceptions',
+  '-fno-rtti',
+  '-msimd128',
+  '-mbulk-memory',
+  '-mnontrapping-fptoint',
+  '-mexec-model=reactor',
+  '-Wl,--strip-all',
+];
+
 /** Throws one error that names every missing tool. */
 export function assertToolsInstalled(tools: readonly Tool[]): void {
   const messages = tools

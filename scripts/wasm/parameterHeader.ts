@@ -50,6 +50,7 @@ export function generateParameterHeader(): string {
 #ifdef __cplusplus
 
 #include <array>
+#include <cstddef>
 #include <cstdint>
 #include <optional>
 #include <span>
@@ -85,12 +86,22 @@ inline constexpr std::array<ParameterInfo, ${ROWS.length}> kParameters = {{
 ${ROWS.map(formatRow).join('\n')}
 }};
 
+/// An unused address holds kParameters.size().
+inline constexpr auto kIndexByAddress = [] {
+  std::array<uint8_t, ${Math.max(...ROWS.map(row => row.address)) + 1}> indices{};
+  indices.fill(kParameters.size());
+  for (uint8_t index = 0; index < kParameters.size(); ++index) {
+    indices[kParameters[index].address] = index;
+  }
+  return indices;
+}();
+
 /// Returns the index into kParameters, or nothing for an unknown address.
 constexpr std::optional<uint32_t> findParameterIndex(uint64_t parameterAddress) {
-  switch (parameterAddress) {
-${ROWS.map((row, index) => `    case ${row.address}: return ${index}u;`).join('\n')}
-    default: return std::nullopt;
-  }
+  if (parameterAddress >= kIndexByAddress.size()) return std::nullopt;
+  const uint32_t index = kIndexByAddress[static_cast<size_t>(parameterAddress)];
+  if (index == kParameters.size()) return std::nullopt;
+  return index;
 }
 
 }  // namespace teyura

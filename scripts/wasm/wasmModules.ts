@@ -3,22 +3,7 @@ import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {globSync} from 'tinyglobby';
 import {z} from 'zod';
-import {REPOSITORY_ROOT} from '../native/tools';
-
-const COMPILER_FLAGS = [
-  '--target=wasm32-wasi',
-  '-std=c++20',
-  '-O3',
-  '-DNDEBUG',
-  '-ffp-contract=off',
-  '-fno-exceptions',
-  '-fno-rtti',
-  '-msimd128',
-  '-mbulk-memory',
-  '-mnontrapping-fptoint',
-  '-mexec-model=reactor',
-  '-Wl,--strip-all',
-];
+import {REPOSITORY_ROOT, WASM_FLAGS} from '../native/tools';
 
 const manifestSchema = z.object({
   sources: z.array(z.string()).nonempty(),
@@ -56,7 +41,7 @@ function loadModule(manifestPath: string): WasmModule {
     hashPath: `${directory}/sources.sha256`,
     inputPaths: [...sourcePaths, ...findFiles(manifest.headers)],
     compilerArguments: [
-      ...COMPILER_FLAGS,
+      ...WASM_FLAGS,
       ...manifest.includeDirectories.map(includeDirectory => `-I${includeDirectory}`),
       ...manifest.exports.map(functionName => `-Wl,--export=${functionName}`),
       ...sourcePaths,

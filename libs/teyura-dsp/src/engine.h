@@ -14,17 +14,17 @@ class Engine {
     mailbox_.post(index, value, smoothingMs);
   }
 
-  void rampValue(uint32_t index, float target, uint32_t durationFrames) {
+  [[gnu::always_inline]] void rampValue(uint32_t index, float target, uint32_t durationFrames) {
     if (hasBit(kDiscreteParameters, index)) return setValue(index, target, 0.0f);
     applySetValues();
-    finishSegment();
+    startSegment();
     smoothers_.rampTo(index, mailbox_.store(index, target), durationFrames);
   }
 
   float getValue(uint32_t index) const { return mailbox_.load(index).value; }
 
   float getLiveValue(uint32_t index) const {
-    return smoothers_.getLiveValue(index).value_or(getValue(index));
+    return smoothers_.isAudible(index) ? smoothers_.getLiveValue(index) : getValue(index);
   }
 
   void setInputMuted(bool isMuted) { isMuteRequested_.store(isMuted, std::memory_order_relaxed); }
@@ -33,8 +33,7 @@ class Engine {
 
   [[gnu::noinline]] void reset() {
     mailbox_.takeChanges();
-    forEachBit(kAllParameters, [&](uint32_t index) { smoothers_.jumpTo(index, getValue(index)); });
-    smoothers_.finishSegment(0);
+    smoothers_.reset(mailbox_);
     chain_.reset(mailbox_, smoothers_);
     updateAudibleParameters();
     segmentOffset_ = 0;
@@ -42,18 +41,19 @@ class Engine {
     hasRendered_ = false;
   }
 
-  void process(InputChannels input, OutputChannels output, size_t frameCount) {
+  [[gnu::always_inline]] void process(InputChannels input, OutputChannels output,
+                                      size_t frameCount) {
     applySetValues();
     applyMuteRequest();
     for (size_t frame = 0; frame < frameCount;) {
-      if (segmentOffset_ == smoothers_.getMaxSegmentFrames()) finishSegment();
       const size_t count =
           std::min(frameCount - frame, smoothers_.getMaxSegmentFrames() - segmentOffset_);
       chain_.process(input + frame, output + frame, {segmentOffset_, count}, smoothers_);
       segmentOffset_ += count;
       frame += count;
+      if (segmentOffset_ == smoothers_.getMaxSegmentFrames()) finishSegment();
     }
-    smoothers_.publishLiveValues(segmentOffset_);
+    if (segmentOffset_ > 0) smoothers_.publishLiveValues(segmentOffset_);
     hasRendered_ = true;
   }
 
@@ -64,7 +64,7 @@ class Engine {
   }
 
   [[gnu::noinline]] void applyChanges(ParameterMask changes) {
-    finishSegment();
+    startSegment();
     // Continuous values come first, so that an effect that starts now starts at its set values.
     forEachBit(changes & ~kDiscreteParameters, [&](uint32_t index) {
       const ParameterMailbox::Setting setting = mailbox_.load(index);
@@ -81,14 +81,18 @@ class Engine {
     if (!hasRendered_) {
       chain_.getMuteAmount().jumpTo(isMuted ? 1.0f : 0.0f);
     } else if (isMuted != isMuted_) {
-      finishSegment();
+      startSegment();
       chain_.getMuteAmount().fadeTo(isMuted ? 1.0f : 0.0f);
     }
     isMuted_ = isMuted;
   }
 
+  /// An event ends the current segment early.
+  void startSegment() {
+    if (segmentOffset_ > 0) finishSegment();
+  }
+
   void finishSegment() {
-    if (segmentOffset_ == 0) return;
     const bool wasFading = chain_.getRack().isFading();
     smoothers_.finishSegment(segmentOffset_);
     chain_.finishSegment(segmentOffset_);

@@ -12,7 +12,8 @@ namespace teyura::dsp {
 ///   input -+-> gain -> meter -> mute -> effect -> limiter -+-> meter -> output
 ///          +------------------ host bypass ----------------+
 ///
-/// A stage that would not change the block is skipped.
+/// A stage that would not change the block is skipped. Those stages are kept out of line, so that
+/// a short block does not pay for setting them up.
 class SignalChain {
  public:
   explicit SignalChain(double sampleRate) : limiter_(sampleRate), rack_(sampleRate) {
@@ -31,9 +32,10 @@ class SignalChain {
     rack_.applyChoices(settings, parameters);
   }
 
-  void process(InputChannels input, OutputChannels output, FrameRange range,
-               const SmootherBank& parameters) {
-    static_cast<FrameRange&>(block_) = range;
+  [[gnu::always_inline]] void process(InputChannels input, OutputChannels output, FrameRange range,
+                                      const SmootherBank& parameters) {
+    block_.segmentOffset = range.segmentOffset;
+    block_.frameCount = range.frameCount;
     float inputPeak = readBlock(input, block_);
     const bool isInputInRange = inputPeak <= kMaxInputLevel;
     if (!isInputInRange) silenceNonFiniteSamples();
@@ -52,7 +54,7 @@ class SignalChain {
 
     // Writing measures the peak at no extra cost, so the block is written first, and again only if
     // the limiter or the host bypass has to change it.
-    bool isFinal = !limiter_.isReducing() && !isHostBypassAudible;
+    const bool isFinal = !limiter_.isReducing() && !isHostBypassAudible;
     float outputPeak = isFinal ? writeBlock(block_, output) : 0.0f;
     if (!isFinal || outputPeak > Limiter::kCeiling) {
       limiter_.process(block_);
@@ -88,21 +90,21 @@ class SignalChain {
     });
   }
 
-  void silenceNonFiniteSamples() {
+  [[gnu::noinline]] void silenceNonFiniteSamples() {
     mapSamples([](Float4 x) { return abs(x) <= std::numeric_limits<float>::max() ? x : Float4{}; });
   }
 
-  void applyInputGain(const Curve& gainDb) {
+  [[gnu::noinline]] void applyInputGain(const Curve& gainDb) {
     mapSamples([](Float4 x) { return clamp(x, -kMaxInputLevel, kMaxInputLevel); });
     const Curve doublings = gainDb * kDoublingsPerDecibel;
     block_.applyGain([&](size_t frame) { return approximateExp2(doublings.load(frame)); });
   }
 
-  void applyMute() {
+  [[gnu::noinline]] void applyMute() {
     block_.applyGain([&](size_t frame) { return 1.0f - muteAmount_.load(block_, frame); });
   }
 
-  void applyHostBypass() {
+  [[gnu::noinline]] void applyHostBypass() {
     block_.forEachVector([&](size_t frame) {
       const Float4 amount = hostBypassAmount_.load(block_, frame);
       const Stereo4 dry = unprocessed_.load(frame);

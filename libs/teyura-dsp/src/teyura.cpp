@@ -21,7 +21,7 @@ namespace {
 constexpr double kMinSampleRate = 8000.0;
 constexpr double kMaxSampleRate = 384000.0;
 
-/// The flanger rings longest: 132 passes through 10.75 ms at a feedback of 0.949.
+/// The flanger rings longest: 135 passes through at most 10.75 ms at full feedback.
 constexpr double kTailSeconds = 1.5;
 
 }  // namespace

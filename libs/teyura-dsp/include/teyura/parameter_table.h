@@ -5,6 +5,7 @@
 #ifdef __cplusplus
 
 #include <array>
+#include <cstddef>
 #include <cstdint>
 #include <optional>
 #include <span>
@@ -82,32 +83,22 @@ inline constexpr std::array<ParameterInfo, 21> kParameters = {{
     {"autowah.mix", 503, EffectType::kAutowah, "Mix", ParameterUnit::kRatio, 0.0f, 1.0f, 1.0f, {}},
 }};
 
+/// An unused address holds kParameters.size().
+inline constexpr auto kIndexByAddress = [] {
+  std::array<uint8_t, 504> indices{};
+  indices.fill(kParameters.size());
+  for (uint8_t index = 0; index < kParameters.size(); ++index) {
+    indices[kParameters[index].address] = index;
+  }
+  return indices;
+}();
+
 /// Returns the index into kParameters, or nothing for an unknown address.
 constexpr std::optional<uint32_t> findParameterIndex(uint64_t parameterAddress) {
-  switch (parameterAddress) {
-    case 0: return 0u;
-    case 1: return 1u;
-    case 2: return 2u;
-    case 3: return 3u;
-    case 100: return 4u;
-    case 101: return 5u;
-    case 102: return 6u;
-    case 200: return 7u;
-    case 201: return 8u;
-    case 202: return 9u;
-    case 203: return 10u;
-    case 300: return 11u;
-    case 301: return 12u;
-    case 302: return 13u;
-    case 303: return 14u;
-    case 400: return 15u;
-    case 401: return 16u;
-    case 500: return 17u;
-    case 501: return 18u;
-    case 502: return 19u;
-    case 503: return 20u;
-    default: return std::nullopt;
-  }
+  if (parameterAddress >= kIndexByAddress.size()) return std::nullopt;
+  const uint32_t index = kIndexByAddress[static_cast<size_t>(parameterAddress)];
+  if (index == kParameters.size()) return std::nullopt;
+  return index;
 }
 
 }  // namespace teyura

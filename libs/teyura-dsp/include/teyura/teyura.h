@@ -30,7 +30,7 @@ void teyura_set(TeyuraDsp* dsp, uint32_t address, float value, float smoothingMs
 void teyura_reset(TeyuraDsp* dsp);
 
 /// Render thread. `in` and `out` each point to `channels` (1 or 2) planar buffers of `frames`
-/// samples. Output buffers may be the input buffers, and both input pointers may be equal.
+/// samples. Either output buffer may be either input buffer, and both inputs may be the same.
 void teyura_process(TeyuraDsp* dsp, const float* const* in, float* const* out, uint32_t channels,
                     uint32_t frames);
 

@@ -17,17 +17,17 @@ class AllpassCascade {
   Float4 process(Float4 input, Float4 a) {
     Float4 inputGain = a;
     Float4 stateResponse = states_[0];
-    Float4 stageInput = input;
-    for (size_t stage = 0; stage < StageCount; ++stage) {
-      if (stage > 0) {
-        inputGain *= a;
-        stateResponse = a * stateResponse + states_[stage];
-      }
-      const Float4 stageOutput = inputGain * input + stateResponse;
-      states_[stage] = stageInput - a * stageOutput;
-      stageInput = stageOutput;
+    for (size_t stage = 1; stage < StageCount; ++stage) {
+      inputGain *= a;
+      stateResponse = a * stateResponse + states_[stage];
     }
-    return stageInput;
+    const Float4 output = inputGain * input + stateResponse;
+    for (Float4& state : states_) {
+      const Float4 stageOutput = a * input + state;
+      state = (1.0f - a * a) * input - a * state;
+      input = stageOutput;
+    }
+    return output;
   }
 
   void flushTinyStates() {

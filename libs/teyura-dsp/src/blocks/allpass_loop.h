@@ -9,7 +9,7 @@ namespace teyura::dsp {
 template <size_t StageCount>
 class AllpassLoop {
  public:
-  void reset() { state_ = {}; }
+  void reset() { state_ = State{}; }
 
   /// `coefficients` and `feedback` hold one value a frame.
   void process(const AudioBlock& input, const float* coefficients, const float* feedback,

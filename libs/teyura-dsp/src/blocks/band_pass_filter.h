@@ -14,7 +14,7 @@ class BandPassFilter {
   struct Design {
     Float4 bandDecay;
     Float4 coupling;
-    Float4 lowGain;
+    Float4 lowDecay;
     Float4 outputGain;
   };
 
@@ -23,58 +23,65 @@ class BandPassFilter {
     const Float4 g = approximateTan(halfAngle);
     const Float4 damping = 1.0f / q;
     const Float4 scale = 2.0f / (1.0f + g * (g + damping));
-    return {scale - 1.0f, scale * g, scale * (g * g), 0.5f * damping * peakGain};
+    return {scale - 1.0f, scale * g, 1.0f - scale * (g * g), 0.5f * damping * peakGain};
   }
 
   /// Clears the state, and starts from the first tick of `design`.
   void reset(const Design& design) {
-    band_ = low_ = Float4{};
+    state_ = State{};
     bandDecay_.jumpTo(design.bandDecay[0]);
     coupling_.jumpTo(design.coupling[0]);
-    lowGain_.jumpTo(design.lowGain[0]);
+    lowDecay_.jumpTo(design.lowDecay[0]);
     outputGain_.jumpTo(design.outputGain[0]);
   }
 
   void appendTicks(const FrameRange& range, size_t frame, const Design& design) {
     bandDecay_.appendTicks(range, frame, design.bandDecay);
     coupling_.appendTicks(range, frame, design.coupling);
-    lowGain_.appendTicks(range, frame, design.lowGain);
+    lowDecay_.appendTicks(range, frame, design.lowDecay);
     outputGain_.appendTicks(range, frame, design.outputGain);
   }
 
   void process(const AudioBlock& input, AudioBlock& output) {
     const float* bandDecay = bandDecay_.getValues(input);
     const float* coupling = coupling_.getValues(input);
-    const float* lowGain = lowGain_.getValues(input);
+    const float* lowDecay = lowDecay_.getValues(input);
     const float* outputGain = outputGain_.getValues(input);
-    Float4 band = band_;
-    Float4 low = low_;
+    // A local copy stays in registers.
+    State state = state_;
     for (size_t frame = 0, end = input.frameCount; frame < end; ++frame) {
-      const Float4 difference = input.loadFrame(frame) - low;
-      const Float4 nextBand = bandDecay[frame] * band + coupling[frame] * difference;
-      low = (low + coupling[frame] * band) + lowGain[frame] * difference;
-      output.storeFrame(frame, outputGain[frame] * (band + nextBand));
-      band = nextBand;
+      const Float4 x = input.loadFrame(frame);
+      const Float4 inputMinusLow = ((x - state.input) - state.bandTerm) + state.differenceTerm;
+      const Float4 band = bandDecay[frame] * state.band + coupling[frame] * inputMinusLow;
+      output.storeFrame(frame, outputGain[frame] * (state.band + band));
+      state = {band, x, coupling[frame] * state.band, lowDecay[frame] * inputMinusLow};
     }
-    band_ = band;
-    low_ = low;
+    state_ = state;
   }
 
   void finishSegment(size_t frameCount) {
-    band_ = flushTiny(band_);
-    low_ = flushTiny(low_);
+    state_ = {flushTiny(state_.band), state_.input, flushTiny(state_.bandTerm),
+              flushTiny(state_.differenceTerm)};
     bandDecay_.finishSegment(frameCount);
     coupling_.finishSegment(frameCount);
-    lowGain_.finishSegment(frameCount);
+    lowDecay_.finishSegment(frameCount);
     outputGain_.finishSegment(frameCount);
   }
 
  private:
-  Float4 band_{};
-  Float4 low_{};
+  /// The low-pass integrator's state is input + bandTerm - differenceTerm. Leaving that sum to the
+  /// next frame takes one addition out of the recursion's critical path.
+  struct State {
+    Float4 band;
+    Float4 input;
+    Float4 bandTerm;
+    Float4 differenceTerm;
+  };
+
+  State state_{};
   CoefficientInterpolator bandDecay_;
   CoefficientInterpolator coupling_;
-  CoefficientInterpolator lowGain_;
+  CoefficientInterpolator lowDecay_;
   CoefficientInterpolator outputGain_;
 };
 

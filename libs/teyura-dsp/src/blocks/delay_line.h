@@ -7,6 +7,18 @@
 
 namespace teyura::dsp {
 
+/// One delay a frame, split into whole frames and a fraction.
+struct DelayTimes {
+  void store(size_t frame, Float4 delayFrames) {
+    const Int4 whole = truncateToInt(delayFrames);
+    std::memcpy(wholeFrames + frame, &whole, sizeof whole);
+    fractions.store(frame, delayFrames - convertToFloat(whole));
+  }
+
+  alignas(Int4) int32_t wholeFrames[kSegmentFrames] = {};
+  SignalBuffer fractions;
+};
+
 /// A stereo delay with six-point Lagrange interpolation (Laakso et al., "Splitting the Unit Delay",
 /// 1996). The interpolator's gain never exceeds 1, so it is safe inside a feedback loop.
 class DelayLine {
@@ -19,9 +31,9 @@ class DelayLine {
    public:
     explicit Cursor(float* samples) : samples_(samples) {}
 
-    Stereo4 read(size_t frame, Float4 delayFrames) const {
-      const Int4 wholeFrames = truncateToInt(delayFrames);
-      const Weights weights = computeWeights(delayFrames - convertToFloat(wholeFrames));
+    Stereo4 read(size_t frame, const DelayTimes& delays) const {
+      const int32_t* wholeFrames = delays.wholeFrames + frame;
+      const Weights weights = computeWeights(delays.fractions.load(frame));
       const float* origin = samples_ + kChannelCount * frame;
       const Float4 first = addHalves(sumTaps<0>(origin, wholeFrames, weights),
                                      sumTaps<1>(origin, wholeFrames, weights));
@@ -43,7 +55,7 @@ class DelayLine {
   /// `maxDelayFrames` is between 64 and 4096.
   explicit DelayLine(float maxDelayFrames)
       : historySize_(kChannelCount * (static_cast<size_t>(maxDelayFrames) / 8 * 8 + 16)),
-        usedSize_(std::min(4 * historySize_, kCapacity)) {}
+        usedSize_(std::min(8 * historySize_, kCapacity)) {}
 
   void reset() {
     std::fill_n(samples_.data(), historySize_, 0.0f);
@@ -52,10 +64,7 @@ class DelayLine {
 
   /// The buffer is linear, so that no tap wraps. When it is full the history moves to its start.
   Cursor appendFrames(size_t frameCount) {
-    if (writeIndex_ + kChannelCount * (frameCount + kLaneCount) > usedSize_) {
-      std::copy_n(samples_.data() + writeIndex_ - historySize_, historySize_, samples_.data());
-      writeIndex_ = historySize_;
-    }
+    if (writeIndex_ + kChannelCount * (frameCount + kLaneCount) > usedSize_) moveHistoryToStart();
     const Cursor cursor(samples_.data() + writeIndex_);
     writeIndex_ += kChannelCount * frameCount;
     return cursor;
@@ -81,7 +90,7 @@ class DelayLine {
 
   /// Returns two partial sums of one frame: left, right, left, right.
   template <int Lane>
-  static Float4 sumTaps(const float* origin, Int4 wholeFrames, const Weights& weights) {
+  static Float4 sumTaps(const float* origin, const int32_t* wholeFrames, const Weights& weights) {
     const float* oldestTap = origin + kChannelCount * (Lane - 3 - ptrdiff_t{wholeFrames[Lane]});
     const auto weighPair = [&](size_t tap) {
       return loadVector(oldestTap + kChannelCount * tap) *
@@ -91,7 +100,17 @@ class DelayLine {
   }
 
   static Float4 addHalves(Float4 a, Float4 b) {
-    return shuffle<0, 1, 4, 5>(a, b) + shuffle<2, 3, 6, 7>(a, b);
+    return shuffle<0, 1, 6, 7>(a, b) + shuffle<2, 3, 4, 5>(a, b);
+  }
+
+  /// Flushing here costs less than on every write, and comes often enough to end a decaying tail.
+  void moveHistoryToStart() {
+    float* start = samples_.data();
+    const float* history = start + writeIndex_ - historySize_;
+    for (size_t index = 0, end = historySize_; index < end; index += kLaneCount) {
+      storeVector(start + index, flushTiny(loadVector(history + index)));
+    }
+    writeIndex_ = historySize_;
   }
 
   size_t historySize_;

@@ -14,7 +14,7 @@ class EnvelopeFollower {
       : attackPerFrame_(static_cast<float>(1.0 / (kAttackSeconds * sampleRate))),
         releasePerFrame_(static_cast<float>(1.0 / (kReleaseSeconds * sampleRate))) {}
 
-  void reset() { level_ = kFloor; }
+  void reset() { level_ = Float4{}; }
 
   /// Returns the level at each tick of the block, one after another.
   const float* process(const AudioBlock& block) {
@@ -22,11 +22,13 @@ class EnvelopeFollower {
     range.forEachVector([&](size_t frame) {
       magnitudes_.store(range.segmentOffset + frame, rectify(block.load(frame)));
     });
+    Float4 level = level_;
     for (size_t frame = range.getFirstTickFrame(); frame < range.frameCount; frame += kTickFrames) {
       const size_t tickOffset = range.segmentOffset + frame;
-      if (tickOffset > 0) followPeak(tickOffset - kTickFrames, kTickFrames);
-      tickLevels_[frame / kTickFrames] = level_;
+      if (tickOffset > 0) level = followPeak(level, tickOffset - kTickFrames, kTickFrames);
+      tickLevels_[frame / kTickFrames] = level[0];
     }
+    level_ = level;
     return tickLevels_;
   }
 
@@ -34,31 +36,31 @@ class EnvelopeFollower {
   void finishSegment(size_t frameCount) {
     const size_t tickOffset = (frameCount - 1) / kTickFrames * kTickFrames;
     std::fill_n(magnitudes_.values + frameCount, kTickFrames, 0.0f);
-    followPeak(tickOffset, frameCount - tickOffset);
-    level_ = std::max(level_, kFloor);
+    level_ = flushTiny(followPeak(level_, tickOffset, frameCount - tickOffset));
   }
 
  private:
   static constexpr double kAttackSeconds = 0.005;
   static constexpr double kReleaseSeconds = 0.12;
-  /// Keeps the release away from subnormal numbers.
-  static constexpr float kFloor = 1e-9f;
 
-  void followPeak(size_t tickOffset, size_t frameCount) {
+  Float4 followPeak(Float4 level, size_t tickOffset, size_t frameCount) const {
     Float4 peaks = magnitudes_.load(tickOffset);
     for (size_t step = kLaneCount; step < kTickFrames; step += kLaneCount) {
       peaks = maxMagnitude(peaks, magnitudes_.load(tickOffset + step));
     }
-    const float distance = reduceMaxMagnitude(peaks) - level_;
-    const float frames = static_cast<float>(static_cast<int32_t>(frameCount));
-    // The attack gives the larger step when rising, and the release when falling.
-    level_ +=
-        std::max(distance * (attackPerFrame_ * frames), distance * (releasePerFrame_ * frames));
+    const Float4 peak = broadcast(reduceMaxMagnitude(peaks));
+    const auto approachPeak = [&](float ratePerFrame) {
+      const float amount = ratePerFrame * static_cast<float>(static_cast<int32_t>(frameCount));
+      return level * (1.0f - amount) + peak * amount;
+    };
+    // The attack gives the higher level when rising, and the release when falling.
+    return max(approachPeak(attackPerFrame_), approachPeak(releasePerFrame_));
   }
 
   float attackPerFrame_;
   float releasePerFrame_;
-  float level_ = kFloor;
+  /// The same in every lane.
+  Float4 level_{};
   float tickLevels_[kSegmentFrames / kTickFrames] = {};
   SignalBuffer magnitudes_;
 };

@@ -26,7 +26,7 @@ class Limiter {
   /// While this is false, `process` would not change a block whose peak is within the ceiling.
   bool isReducing() const { return startGain_ < 1.0f || gain_ < 1.0f; }
 
-  void process(AudioBlock& block) {
+  [[gnu::noinline]] void process(AudioBlock& block) {
     const float startGain = startGain_;
     const float gainStep = gainStep_;
     Float4 elapsedFrames =

@@ -7,38 +7,61 @@ namespace teyura::dsp {
 
 /// A triangle wave in [-1, 1] that starts at 0, rising. Its 32-bit integer phase wraps exactly, so
 /// it stays continuous and does not drift however the frequency moves.
+///
+/// The phase is the integral of the frequency curve: an exact integer step for the curve's constant
+/// part, plus the tabulated sum of the rest.
 class Oscillator {
  public:
   explicit Oscillator(double sampleRate)
-      : phaseStepPerHz_(static_cast<float>(0x1p32 / sampleRate)) {}
+      : coarseStepPerHz_(static_cast<float>(0x1p32 / (1 << kHeadroomBits) / sampleRate)) {}
 
-  void reset() { phase_ = kQuarterCycle; }
+  void reset() { endPhase_ = kQuarterCycle; }
 
-  const SignalBuffer& renderTriangle(const FrameRange& range, const Curve& frequencyHz) {
-    const Curve phaseStep = frequencyHz * phaseStepPerHz_;
-    Uint4 nextPhases = Uint4{} + phase_;
-    range.forEachVector([&](size_t frame) {
-      const Uint4 steps = Uint4(truncateToInt(min(phaseStep.load(frame), broadcast(kMaxStep))));
-      nextPhases = shuffle<3, 3, 3, 3>(nextPhases) + computePrefixSums(steps);
-      const Float4 sawtooth = convertToFloat(Int4(nextPhases - steps)) / float{kQuarterCycle};
-      triangle_.store(frame, abs(sawtooth) - 1.0f);
-    });
-    phase_ = nextPhases[(range.frameCount - 1) % kLaneCount];
-    return triangle_;
+  /// Returns one value a frame.
+  const SignalBuffer& renderFrames(const FrameRange& range, const Curve& frequencyHz) {
+    return render<loadVector, 1>(range, 0, frequencyHz * coarseStepPerHz_);
+  }
+
+  /// Returns the values of four ticks at each frame that FrameRange::forEachTickVector visits.
+  const SignalBuffer& renderTicks(const FrameRange& range, const Curve& frequencyHz) {
+    return render<loadTicks, kTickFrames>(range, range.getFirstTickFrame(),
+                                          frequencyHz * coarseStepPerHz_);
   }
 
  private:
   static constexpr uint32_t kQuarterCycle = 1u << 30;
+  /// A sum can span many cycles, so it becomes an integer in coarser units and is then shifted.
+  static constexpr uint32_t kHeadroomBits = 8;
   /// Just under the Nyquist frequency, where the step would overflow a signed integer.
   static constexpr float kMaxStep = 0x1.fffffep30f;
 
-  static Uint4 computePrefixSums(Uint4 values) {
-    values += shuffle<4, 0, 1, 2>(values);
-    return values + shuffle<4, 4, 0, 1>(values);
+  static Uint4 convertToPhase(Float4 coarsePhase) {
+    return Uint4(truncateToInt(coarsePhase)) << kHeadroomBits;
   }
 
-  float phaseStepPerHz_;
-  uint32_t phase_ = kQuarterCycle;
+  template <auto Load, uint32_t Stride>
+  [[gnu::always_inline]] const SignalBuffer& render(const FrameRange range, size_t firstFrame,
+                                                    const Curve coarseStep) {
+    if (range.segmentOffset == 0) segmentPhase_ = endPhase_;
+    const Float4 roundedStep = coarseStep.base * float{1 << kHeadroomBits} + 0.5f;
+    const Uint4 step = Uint4(truncateToInt(min(roundedStep, broadcast(kMaxStep))));
+    const auto startOffset = static_cast<uint32_t>(range.segmentOffset + firstFrame);
+    const auto endOffset = static_cast<uint32_t>(range.segmentOffset + range.frameCount);
+
+    Uint4 steadyPhases = segmentPhase_ + step * (startOffset + Stride * Uint4{0, 1, 2, 3});
+    for (size_t frame = firstFrame; frame < range.frameCount; frame += kLaneCount * Stride) {
+      const Uint4 phases = steadyPhases + convertToPhase(coarseStep.loadDeviationSum<Load>(frame));
+      triangle_.store(frame, abs(convertToFloat(Int4(phases))) / float{kQuarterCycle} - 1.0f);
+      steadyPhases += step * Stride * kLaneCount;
+    }
+    const Float4 endDeviation = coarseStep.loadDeviationSum<loadVector>(range.frameCount);
+    endPhase_ = (segmentPhase_ + step * endOffset + convertToPhase(endDeviation))[0];
+    return triangle_;
+  }
+
+  float coarseStepPerHz_;
+  uint32_t segmentPhase_ = kQuarterCycle;
+  uint32_t endPhase_ = kQuarterCycle;
   SignalBuffer triangle_;
 };
 

@@ -46,7 +46,7 @@ class Crossfader {
 
   /// `processBranch(index, block)` renders one branch in place.
   template <typename BranchFunction>
-  void process(AudioBlock& block, BranchFunction processBranch) {
+  [[gnu::always_inline]] void process(AudioBlock& block, BranchFunction processBranch) {
     if (isFading()) return mixBranches(block, processBranch);
     processBranch(selectedIndex_, block);
   }

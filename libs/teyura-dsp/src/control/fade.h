@@ -43,6 +43,7 @@ class Fade {
   bool isSettledAt(float gain) const { return remainingFrames_ == 0 && target_ == gain; }
 
   void finishSegment(size_t frameCount) {
+    if (remainingFrames_ == 0) return;
     remainingFrames_ = std::max(remainingFrames_ - static_cast<int32_t>(frameCount), 0);
   }
 

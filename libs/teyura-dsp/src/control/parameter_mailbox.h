@@ -31,7 +31,7 @@ class ParameterMailbox {
 
   /// Records a value without reporting it as changed. Returns it clamped and, if discrete, rounded.
   float store(uint32_t index, float value, float smoothingMs = 0.0f) {
-    value = std::clamp(value, kParameters[index].min, kParameters[index].max);
+    value = clampToRange(index, value);
     if (hasBit(kDiscreteParameters, index)) value = std::round(value);
     settings_[index].store({value, smoothingMs}, std::memory_order_relaxed);
     return value;

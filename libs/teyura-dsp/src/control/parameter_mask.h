@@ -2,6 +2,7 @@
 
 #include <teyura/parameter_table.h>
 
+#include <algorithm>
 #include <bit>
 
 namespace teyura::dsp {
@@ -12,6 +13,12 @@ static_assert(kParameters.size() < 32);
 
 template <uint32_t Address>
 inline constexpr uint32_t kIndexOf = *findParameterIndex(Address);
+
+constexpr float clampToRange(uint32_t index, float value) {
+  const float low = kParameters[index].min;
+  const float high = kParameters[index].max;
+  return std::min(std::max(value, low), high);
+}
 
 constexpr bool hasBit(uint32_t mask, uint32_t index) { return ((mask >> index) & 1u) != 0; }
 

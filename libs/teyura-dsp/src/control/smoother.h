@@ -1,8 +1,5 @@
 #pragma once
 
-#include <algorithm>
-#include <cmath>
-
 #include "curve.h"
 #include "smoothing_response.h"
 
@@ -16,73 +13,78 @@ namespace teyura::dsp {
 class Smoother {
  public:
   void jumpTo(float target) {
-    target_ = base_ = target;
-    drive_ = lag_ = 0.0f;
+    target_ = base_ = broadcast(target);
+    drive_ = lag_ = Float4{};
     rampFrames_ = 0;
   }
 
   void glideTo(float target, float timeConstantMs, const DeclickResponse& declick) {
     const bool isStep = timeConstantMs <= 0.0f;
     if (!isStep) glide_.setTimeConstant(timeConstantMs, declick);
-    drive_ = isStep ? 0.0f : getDeclickInput() - target;
+    target_ = broadcast(target);
+    drive_ = isStep ? Float4{} : getDeclickInput() - target_;
     rampFrames_ = 0;
-    target_ = target;
-    setBase(target);
+    setBase(target_);
   }
 
   /// `durationFrames` is at least 1.
   void rampTo(float target, uint32_t durationFrames) {
     setBase(getDeclickInput());
-    drive_ = (target - base_) / static_cast<float>(durationFrames);
+    target_ = broadcast(target);
+    drive_ = (target_ - base_) * (1.0f / static_cast<float>(durationFrames));
     rampFrames_ = durationFrames;
-    target_ = target;
   }
 
-  /// Frame 0 of the curve is the value after `elapsedFrames` of the segment.
-  Curve getCurve(size_t elapsedFrames, const DeclickResponse& declick) const {
-    const SignalBuffer& driveResponse = isRamping() ? declick.ramp : glide_.declicked;
-    return {base_, drive_, lag_, driveResponse.values + elapsedFrames,
-            declick.decay.values + elapsedFrames};
+  Curve getCurve(size_t segmentOffset, const DeclickResponse& declick) const {
+    return {base_, drive_, lag_, &getDriveResponse(declick), &declick.decay, segmentOffset};
   }
 
   /// The end of a ramp is an event, so it ends the segment.
   size_t getMaxSegmentFrames() const { return isRamping() ? rampFrames_ : kSegmentFrames; }
 
-  bool isSettled() const { return !isRamping() && drive_ == 0.0f && lag_ == 0.0f; }
-  float getTarget() const { return target_; }
+  bool hasArrived() const {
+    return !isRamping() && max(abs(drive_), abs(lag_))[0] < kArrivalDistance;
+  }
+
+  float getTarget() const { return target_[0]; }
+  float getSegmentStartValue() const { return (base_ + lag_)[0]; }
 
   void finishSegment(size_t frameCount, const DeclickResponse& declick) {
-    const Curve end = getCurve(frameCount, declick);
-    lag_ = drive_ * *end.driveResponse + lag_ * *end.lagResponse;
+    lag_ = drive_ * getDriveResponse(declick).values[frameCount] +
+           lag_ * declick.decay.values[frameCount];
     if (isRamping()) {
       rampFrames_ -= static_cast<uint32_t>(frameCount);
-      setBase(target_ - drive_ * static_cast<float>(rampFrames_));
-      if (!isRamping()) drive_ = 0.0f;
+      if (isRamping()) return setBase(target_ - drive_ * static_cast<float>(rampFrames_));
+      drive_ = Float4{};
+      setBase(target_);
     } else {
       drive_ *= glide_.decay.values[frameCount];
-      if (std::abs(drive_) < kSettledDistance) drive_ = 0.0f;
-      if (drive_ == 0.0f && std::abs(lag_) < kSettledDistance) lag_ = 0.0f;
     }
   }
 
  private:
-  static constexpr float kSettledDistance = 1e-7f;
+  static constexpr float kArrivalDistance = 1e-7f;
 
   bool isRamping() const { return rampFrames_ > 0; }
-  float getDeclickInput() const { return isRamping() ? base_ : base_ + drive_; }
+  Float4 getDeclickInput() const { return isRamping() ? base_ : base_ + drive_; }
 
-  void setBase(float base) {
+  const ResponseTable& getDriveResponse(const DeclickResponse& declick) const {
+    return isRamping() ? declick.ramp : glide_.declicked;
+  }
+
+  void setBase(Float4 base) {
     lag_ += base_ - base;
     base_ = base;
   }
 
-  float target_ = 0.0f;
+  // Each vector holds one value in all lanes, ready for Curve.
+  Float4 target_{};
   /// A glide's target, or a ramp's value at the start of the segment.
-  float base_ = 0.0f;
+  Float4 base_{};
   /// A glide's distance from its target, or a ramp's slope per frame.
-  float drive_ = 0.0f;
+  Float4 drive_{};
   /// The declick pole's state, relative to base_.
-  float lag_ = 0.0f;
+  Float4 lag_{};
   uint32_t rampFrames_ = 0;
   GlideResponse glide_;
 };

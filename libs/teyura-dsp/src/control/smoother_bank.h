@@ -1,20 +1,25 @@
 #pragma once
 
+#include <algorithm>
 #include <array>
 #include <atomic>
-#include <optional>
 
 #include "../core/audio_block.h"
-#include "parameter_mask.h"
+#include "parameter_mailbox.h"
 #include "smoother.h"
 
 namespace teyura::dsp {
 
 /// The smoothers of all continuous parameters. Only audible parameters move; the others jump to
-/// their targets. Everything but getLiveValue belongs to the render thread.
+/// their targets.
 class SmootherBank {
  public:
   explicit SmootherBank(double sampleRate) : declick_(sampleRate) {}
+
+  void reset(const ParameterMailbox& settings) {
+    forEachBit(kAllParameters, [&](uint32_t index) { jumpTo(index, settings.load(index).value); });
+    maxSegmentFrames_ = kSegmentFrames;
+  }
 
   void jumpTo(uint32_t index, float target) {
     smoothers_[index].jumpTo(target);
@@ -43,7 +48,7 @@ class SmootherBank {
 
   template <uint32_t Address>
   Curve getCurve(const FrameRange& range) const {
-    return smoothers_[kIndexOf<Address>].getCurve(range.segmentOffset + 1, declick_);
+    return smoothers_[kIndexOf<Address>].getCurve(range.segmentOffset, declick_);
   }
 
   template <uint32_t Address>
@@ -54,37 +59,35 @@ class SmootherBank {
 
   size_t getMaxSegmentFrames() const { return maxSegmentFrames_; }
 
-  void finishSegment(size_t frameCount) {
+  [[gnu::always_inline]] void finishSegment(size_t frameCount) {
     maxSegmentFrames_ = kSegmentFrames;
     forEachBit(movingMask_, [&](uint32_t index) {
       Smoother& smoother = smoothers_[index];
       smoother.finishSegment(frameCount, declick_);
       maxSegmentFrames_ = std::min(maxSegmentFrames_, smoother.getMaxSegmentFrames());
-      if (smoother.isSettled()) jumpTo(index, smoother.getTarget());
+      liveValues_[index].store(smoother.getSegmentStartValue(), std::memory_order_relaxed);
+      if (smoother.hasArrived()) jumpTo(index, smoother.getTarget());
     });
   }
 
   void publishLiveValues(size_t elapsedFrames) {
     forEachBit(movingMask_, [&](uint32_t index) {
-      const Curve curve = smoothers_[index].getCurve(elapsedFrames, declick_);
-      const float value = curve.combine(*curve.driveResponse, *curve.lagResponse);
+      const float value = smoothers_[index].getCurve(elapsedFrames, declick_).getStartValue();
       liveValues_[index].store(value, std::memory_order_relaxed);
     });
   }
 
-  /// Any thread. Empty unless the parameter is continuous and audible.
-  std::optional<float> getLiveValue(uint32_t index) const {
-    if (!isAudible(index)) return std::nullopt;
-    // Rounding can leave a value one step outside its range.
-    return std::clamp(liveValues_[index].load(std::memory_order_relaxed), kParameters[index].min,
-                      kParameters[index].max);
-  }
-
- private:
+  /// Any thread. False for a discrete parameter.
   bool isAudible(uint32_t index) const {
     return hasBit(audibleMask_.load(std::memory_order_acquire), index);
   }
 
+  /// Any thread. Clamped, because rounding can leave a value one step outside its range.
+  float getLiveValue(uint32_t index) const {
+    return clampToRange(index, liveValues_[index].load(std::memory_order_relaxed));
+  }
+
+ private:
   ParameterMask movingMask_ = 0;
   std::atomic<ParameterMask> audibleMask_ = 0;
   size_t maxSegmentFrames_ = kSegmentFrames;

@@ -6,26 +6,39 @@
 
 namespace teyura::dsp {
 
+/// A filter's response over one segment. Index n holds the response after n frames.
+struct ResponseTable {
+  template <typename StepFunction>
+  void fill(double initialValue, StepFunction computeNextValue) {
+    double value = initialValue;
+    double sum = 0.0;
+    for (size_t frame = 0; frame <= kSegmentFrames; ++frame) {
+      values[frame] = static_cast<float>(value);
+      sums[frame] = static_cast<float>(sum);
+      value = computeNextValue(value);
+      sum += value;
+    }
+  }
+
+  float values[kPaddedFrames] = {};
+  /// The sum of values 1 to n.
+  float sums[kPaddedFrames] = {};
+};
+
 /// The pole of a one-pole low-pass with a positive time constant.
 inline double computePole(double timeConstantMs, double sampleRate) {
   return std::exp(-1000.0 / (timeConstantMs * sampleRate));
 }
 
-/// Responses of the fixed 5 ms pole that follows every parameter change, so that even a step does
-/// not click. Index n of a table is the response after n frames.
+/// The fixed 5 ms pole that follows every parameter change, so that even a step does not click.
 struct DeclickResponse {
   static constexpr double kTimeConstantMs = 5.0;
 
   explicit DeclickResponse(double rate)
       : sampleRate(rate), pole(computePole(kTimeConstantMs, rate)) {
-    double decayValue = 1.0;
-    double rampValue = 0.0;
-    for (size_t frame = 0; frame <= kSegmentFrames; ++frame) {
-      decay.values[frame] = static_cast<float>(decayValue);
-      ramp.values[frame] = static_cast<float>(rampValue);
-      decayValue *= pole;
-      rampValue = filterSample(rampValue, static_cast<double>(frame + 1));
-    }
+    decay.fill(1.0, [&](double state) { return filterSample(state, 0.0); });
+    double rampInput = 0.0;
+    ramp.fill(0.0, [&](double state) { return filterSample(state, ++rampInput); });
   }
 
   double filterSample(double state, double input) const { return input + pole * (state - input); }
@@ -33,9 +46,9 @@ struct DeclickResponse {
   double sampleRate;
   double pole;
   /// From a state of 1, with no input.
-  SignalBuffer decay;
+  ResponseTable decay;
   /// From a state of 0, with an input that rises by 1 a frame.
-  SignalBuffer ramp;
+  ResponseTable ramp;
 };
 
 /// The decay of the caller's one-pole smoothing, before and after the declick pole.
@@ -45,19 +58,14 @@ struct GlideResponse {
     if (newTimeConstantMs == timeConstantMs) return;
     timeConstantMs = newTimeConstantMs;
     const double pole = computePole(timeConstantMs, declick.sampleRate);
-    double decayValue = 1.0;
-    double declickedValue = 0.0;
-    for (size_t frame = 0; frame <= kSegmentFrames; ++frame) {
-      decay.values[frame] = static_cast<float>(decayValue);
-      declicked.values[frame] = static_cast<float>(declickedValue);
-      decayValue *= pole;
-      declickedValue = declick.filterSample(declickedValue, decayValue);
-    }
+    decay.fill(1.0, [&](double state) { return state * pole; });
+    double input = 1.0;
+    declicked.fill(0.0, [&](double state) { return declick.filterSample(state, input *= pole); });
   }
 
   float timeConstantMs = 0.0f;
-  SignalBuffer decay;
-  SignalBuffer declicked;
+  ResponseTable decay;
+  ResponseTable declicked;
 };
 
 }  // namespace teyura::dsp

@@ -53,11 +53,8 @@ inline float reduceMaxMagnitude(Float4 magnitudes) {
   return maxMagnitude(pairs, shuffle<1, 0, 3, 2>(pairs))[0];
 }
 
-/// Rounds values under about 1e-22 to zero. A decaying feedback path would otherwise reach
-/// subnormal numbers, which are slow, and WebAssembly has no flush-to-zero mode.
-inline Float4 flushTiny(Float4 x) {
-  constexpr float kOffset = 1e-15f;
-  return (x + kOffset) - kOffset;
-}
+/// Zeroes values under -400 dBFS. A decaying feedback path would otherwise reach subnormal numbers,
+/// which are slow, and WebAssembly has no flush-to-zero mode.
+inline Float4 flushTiny(Float4 x) { return abs(x) > 1e-20f ? x : Float4{}; }
 
 }  // namespace teyura::dsp

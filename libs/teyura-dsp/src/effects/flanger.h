@@ -26,14 +26,14 @@ class Flanger {
 
   void process(AudioBlock& block, const SmootherBank& parameters) {
     sweepDelay(block, parameters);
-    const Curve feedback = parameters.getCurve<address::kFlangerFeedback>(block);
+    const Curve feedback = limitFeedback(parameters.getCurve<address::kFlangerFeedback>(block));
+    const Curve mix = parameters.getCurve<address::kFlangerMix>(block);
     const DelayLine::Cursor delay = delayLine_.appendFrames(block.frameCount);
     block.forEachVector([&](size_t frame) {
-      const Stereo4 wet = delay.read(frame, delayFrames_.load(frame));
-      delay.write(frame, flushTiny(block.load(frame) + wet * limitFeedback(feedback.load(frame))));
-      wet_.store(frame, wet);
+      const Stereo4 wet = delay.read(frame, delayTimes_);
+      delay.write(frame, block.load(frame) + wet * feedback.load(frame));
+      block.store(frame, lerp(block.load(frame), wet, mix.load(frame)));
     });
-    mixWet(block, wet_, parameters.getCurve<address::kFlangerMix>(block));
   }
 
  private:
@@ -42,13 +42,13 @@ class Flanger {
 
   void sweepDelay(const FrameRange& range, const SmootherBank& parameters) {
     const SignalBuffer& triangle =
-        lfo_.renderTriangle(range, parameters.getCurve<address::kFlangerRateHz>(range));
+        lfo_.renderFrames(range, parameters.getCurve<address::kFlangerRateHz>(range));
     const Curve halfDepthFrames =
         parameters.getCurve<address::kFlangerDepthMs>(range) * (0.5f * framesPerMs_);
     range.forEachVector([&, low = minDelayFrames_, high = maxDelayFrames_](size_t frame) {
       const Float4 sweep = halfDepthFrames.load(frame) * (1.0f + shapeSine(triangle.load(frame)));
       // The discarded lanes of the last vector must stay inside the delay line too.
-      delayFrames_.store(frame, clamp(low + sweep, low, high));
+      delayTimes_.store(frame, clamp(low + sweep, low, high));
     });
   }
 
@@ -57,8 +57,7 @@ class Flanger {
   float maxDelayFrames_;
   Oscillator lfo_;
   DelayLine delayLine_;
-  SignalBuffer delayFrames_;
-  AudioBlock wet_;
+  DelayTimes delayTimes_;
 };
 
 }  // namespace teyura::dsp

@@ -6,7 +6,7 @@
 namespace teyura::dsp {
 
 /// The parameters' ranges end at 0.95, and the loop gain stays below that.
-inline Float4 limitFeedback(Float4 feedback) { return clamp(feedback, -0.949f, 0.949f); }
+inline Curve limitFeedback(const Curve& feedback) { return feedback * 0.99999f; }
 
 /// Replaces the dry `block` with a linear mix. At mix 0 it is unchanged.
 inline void mixWet(AudioBlock& block, const AudioBlock& wet, const Curve mix) {

@@ -35,9 +35,8 @@ class Phaser {
 
   void process(AudioBlock& block, const SmootherBank& parameters) {
     sweepCoefficient(block, parameters.getCurve<address::kPhaserRateHz>(block));
-    const Curve feedback = parameters.getCurve<address::kPhaserFeedback>(block);
-    block.forEachVector(
-        [&](size_t frame) { feedback_.store(frame, limitFeedback(feedback.load(frame))); });
+    const Curve feedback = limitFeedback(parameters.getCurve<address::kPhaserFeedback>(block));
+    block.forEachVector([&](size_t frame) { feedback_.store(frame, feedback.load(frame)); });
     stages_.process(block, [&](uint32_t stagesChoice, AudioBlock& branch) {
       visitLoop(stagesChoice, [&](auto& loop) {
         loop.process(branch, coefficient_.getValues(branch), feedback_.values, wet_);
@@ -66,10 +65,9 @@ class Phaser {
   }
 
   void sweepCoefficient(const FrameRange& range, const Curve& rateHz) {
-    const SignalBuffer& triangle = lfo_.renderTriangle(range, rateHz);
+    const SignalBuffer& triangle = lfo_.renderTicks(range, rateHz);
     range.forEachTickVector([&](size_t frame) {
-      coefficient_.appendTicks(range, frame,
-                               computeCoefficient(loadTicks(triangle.values + frame)));
+      coefficient_.appendTicks(range, frame, computeCoefficient(triangle.load(frame)));
     });
   }
 

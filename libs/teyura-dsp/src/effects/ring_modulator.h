@@ -15,7 +15,7 @@ class RingModulator {
 
   void process(AudioBlock& block, const SmootherBank& parameters) {
     const SignalBuffer& triangle =
-        carrier_.renderTriangle(block, parameters.getCurve<address::kRingmodCarrierHz>(block));
+        carrier_.renderFrames(block, parameters.getCurve<address::kRingmodCarrierHz>(block));
     const Curve mix = parameters.getCurve<address::kRingmodMix>(block);
     block.applyGain([&](size_t frame) {
       return lerp(broadcast(1.0f), shapeSine(triangle.load(frame)), mix.load(frame));

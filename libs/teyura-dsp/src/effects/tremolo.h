@@ -23,7 +23,7 @@ class Tremolo {
 
   void process(AudioBlock& block, const SmootherBank& parameters) {
     const SignalBuffer& triangle =
-        lfo_.renderTriangle(block, parameters.getCurve<address::kTremoloRateHz>(block));
+        lfo_.renderFrames(block, parameters.getCurve<address::kTremoloRateHz>(block));
     shapes_.process(block, [&](uint32_t shape, AudioBlock& branch) {
       modulateGain(branch, triangle, shape == kSquareShape, parameters);
     });

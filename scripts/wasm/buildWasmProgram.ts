@@ -1,0 +1,17 @@
+import {readFileSync} from 'node:fs';
+import path from 'node:path';
+import {CLANG, ENGINE_ARGUMENTS, REPOSITORY_ROOT, runCommand, WASM_FLAGS} from '../native/tools';
+
+/** Compiles the engine with one more source file, and returns the initialised instance's exports. */
+export function buildWasmProgram<Exports>(sourcePath: string, binaryPath: string): Exports {
+  runCommand(CLANG.command, [
+    ...WASM_FLAGS,
+    ...ENGINE_ARGUMENTS,
+    sourcePath,
+    `--output=${binaryPath}`,
+  ]);
+  const wasmModule = new WebAssembly.Module(readFileSync(path.join(REPOSITORY_ROOT, binaryPath)));
+  const wasm = new WebAssembly.Instance(wasmModule).exports as Exports & {_initialize(): void};
+  wasm._initialize();
+  return wasm;
+}
