@@ -3,7 +3,7 @@ import {RigDriver} from './RigDriver';
 
 export const test = baseTest.extend<{rig: RigDriver; failOnBrowserError: void}>({
   failOnBrowserError: [
-    async ({context}, use) => {
+    async ({context}, provide) => {
       const errors = [];
       context.on('weberror', webError => errors.push(webError.error().stack));
       context.on('console', message => {
@@ -11,12 +11,12 @@ export const test = baseTest.extend<{rig: RigDriver; failOnBrowserError: void}>(
           errors.push(`${message.text()} (${message.location().url})`);
         }
       });
-      await use();
+      await provide();
       expect(errors, 'page errors and console errors').toEqual([]);
     },
     {auto: true},
   ],
-  rig: ({page}, use) => use(new RigDriver(page)),
+  rig: ({page}, provide) => provide(new RigDriver(page)),
 });
 
 export {expect};
