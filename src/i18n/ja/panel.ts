@@ -1,5 +1,13 @@
 import type {panel as english} from '../en/panel';
 
 export const panel: typeof english = {
-  cameraUnavailable: 'ホストアプリ内のプラグインではカメラを使用できません。',
+  back: '戻る',
+  cameraUnavailable: 'ホストアプリの制限により、カメラは使えません。',
+  tiltOff: {title: '傾きはオフ', hint: 'モーションを選ぶと、\n傾けて演奏できます。'},
+  mappings: '傾きの割り当て',
+  unmappedHint: '前後か左右を選ぶと、\n傾きで操作できます。',
+  presets: {
+    openHint: 'プリセットの一覧を開きます',
+    empty: {title: 'プリセットはまだありません', hint: 'ここかTeyuraアプリで保存できます。'},
+  },
 };
