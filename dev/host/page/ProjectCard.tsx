@@ -1,0 +1,55 @@
+import {useState, type ReactElement} from 'react';
+import {useStore} from 'zustand';
+import {Button} from '../../controls/Button';
+import {Card} from '../../controls/Card';
+import {Note} from '../../controls/Note';
+import type {Host} from '../host';
+import {LOOP_SECONDS} from '../lanes';
+import {reopenProject, saveProject} from '../project';
+
+export function ProjectCard({host}: {host: Host}): ReactElement {
+  const isPlaying = useStore(host.state, state => state.isPlaying);
+  const [status, setStatus] = useState(`Play loops ${LOOP_SECONDS} s of automation.`);
+  const [error, setError] = useState<string | null>(null);
+
+  function togglePlaying(): void {
+    host.output.start();
+    host.setPlaying(!isPlaying);
+  }
+
+  async function showOutcome(operation: Promise<void>, successText: string): Promise<void> {
+    try {
+      await operation;
+      setStatus(successText);
+      setError(null);
+    } catch (cause) {
+      setError(String(cause));
+    }
+  }
+
+  return (
+    <Card title="Project">
+      <div className="rig-row">
+        <Button
+          label={isPlaying ? 'Stop' : 'Play'}
+          testId="host-play"
+          isPrimary
+          onClick={togglePlaying}
+        />
+        <Button
+          label="Save"
+          testId="host-save"
+          onClick={() => showOutcome(saveProject(host), 'Saved in this browser.')}
+        />
+        <Button
+          label="Reopen saved"
+          testId="host-reopen"
+          onClick={() => showOutcome(reopenProject(host), 'Reopened with new instances.')}
+        />
+      </div>
+      <Note error={error} testId="host-project-note">
+        {status}
+      </Note>
+    </Card>
+  );
+}
