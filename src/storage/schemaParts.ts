@@ -4,8 +4,8 @@ export function createRangeSchema(range: {min: number; max: number}): z.ZodNumbe
   return z.number().min(range.min).max(range.max);
 }
 
-/** An array that drops its invalid items and keeps the others. */
-export function createListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+/** An array that drops its invalid and null items and keeps the others. */
+export function createListSchema<Item>(itemSchema: z.ZodType<Item | null>): z.ZodType<Item[]> {
   return z
     .array(itemSchema.nullable().catch(null))
     .transform(items => items.filter(item => item !== null));

@@ -2,25 +2,30 @@ import {z} from 'zod';
 import {DEFAULT_GESTURE_MAPPINGS, DEFAULT_SOUND} from '@/config/defaults';
 import {isParamKey, mapParams, PARAMS_BY_EFFECT, PARAMS_BY_KEY} from '@/config/effects';
 import {EFFECT_TYPES} from '@/config/parameterTable';
-import type {EffectParams, EffectType, ParamDefinition, ParamKey} from '@/types/effects';
+import type {EffectParams, EffectType, ParamDefinition} from '@/types/effects';
 import {CONTROL_MODES, GESTURE_SOURCES, type GestureMapping} from '@/types/gesture';
 import type {Preset, Sound} from '@/types/sound';
 import {createListSchema, createRangeSchema} from './schemaParts';
 
-const gestureMappingSchema: z.ZodType<GestureMapping> = z
+const gestureMappingSchema: z.ZodType<GestureMapping | null> = z
   .object({
     id: z.string(),
     effect: z.enum(EFFECT_TYPES),
     param: z.string(),
     source: z.enum(GESTURE_SOURCES),
-    min: z.number().nullable().catch(null),
-    max: z.number().nullable().catch(null),
+    min: z.number().catch(-Infinity),
+    max: z.number().catch(Infinity),
     invert: z.boolean().catch(false),
   })
-  .refine(mapping => isParamKey(`${mapping.effect}.${mapping.param}`))
   .transform(mapping => {
-    const param = PARAMS_BY_KEY[`${mapping.effect}.${mapping.param}` as ParamKey];
-    return {...mapping, min: mapping.min ?? param.min, max: mapping.max ?? param.max};
+    const key = `${mapping.effect}.${mapping.param}`;
+    if (!isParamKey(key)) {
+      return null;
+    }
+    // Assigned in place: this runs 4,000 times when 1,000 presets are opened.
+    mapping.min = Math.max(mapping.min, PARAMS_BY_KEY[key].min);
+    mapping.max = Math.min(mapping.max, PARAMS_BY_KEY[key].max);
+    return mapping;
   });
 
 const gestureMappingListSchema = createListSchema(gestureMappingSchema);

@@ -60,7 +60,10 @@ function parseSnapshot<Value>(text: string | undefined, schema: z.ZodType<Value>
   }
   const json = parseJson(text);
   const value = schema.parse(json);
-  return {text, value, isDamaged: json === undefined || !containsAll(value, json)};
+  // The text comparison settles the usual case several times faster than the traversal.
+  const isIntact =
+    JSON.stringify(value) === text || (json !== undefined && containsAll(value, json));
+  return {text, value, isDamaged: !isIntact};
 }
 
 function writeBackup(storage: KeyValueStorage, key: string, text: string): void {
