@@ -1,9 +1,8 @@
 import {isParamKey, mapParams} from '@/config/effects';
 import {EFFECT_TYPES} from '@/config/parameterTable';
 import type {HostParameterChange, HostParameters} from '@/native/PluginHost';
-import type {Levels} from '@/types/audio';
 import type {InterfaceOrientation} from '@/types/gesture';
-import type {NativeLevels, NativePoint, NativeValues} from './NativeTeyuraExtension';
+import type {NativePoint, NativeValues} from './NativeTeyuraExtension';
 
 const FLOAT32_DECIMAL_DIGITS = 6;
 
@@ -36,10 +35,6 @@ export function convertHostChange(nativeValues: NativeValues): HostParameterChan
     }
   }
   return change;
-}
-
-export function convertLevels({input, output, values}: NativeLevels): Levels {
-  return {input, output, values: mapParams((_param, index) => values[index])};
 }
 
 /** `origin` is the interface's top left corner on the screen held in portrait. */

@@ -1,5 +1,6 @@
+import {convertLevels} from '@/native/levels';
 import type {PluginHost, PluginInstance} from '@/native/PluginHost';
-import {convertHostChange, convertInterfaceOrigin, convertLevels} from './conversions';
+import {convertHostChange, convertInterfaceOrigin} from './conversions';
 import {createEmitter} from './emitter';
 import type {Spec} from './NativeTeyuraExtension';
 import {createPluginInstanceAdapter, type PluginInstanceAdapter} from './pluginInstanceAdapter';

@@ -23,9 +23,9 @@ bool AutomationTracker::acceptHostWrite(ValidValue write, double rampMs, double 
   if (isEcho(write, nowMs)) return false;
   History& history = histories_[write.index];
   // The host has taken over, so its automation may now pass through values that we published.
-  history.start = history.end.load();
-  history.changeTimeMs = nowMs + rampMs;
-  history.changedValue = write.value;
+  history.start.store(history.end, std::memory_order_release);
+  history.changeTimeMs.store(nowMs + rampMs, std::memory_order_release);
+  history.changedValue.store(write.value, std::memory_order_release);
   return true;
 }
 

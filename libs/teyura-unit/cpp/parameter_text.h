@@ -12,8 +12,7 @@ std::string getEffectName(EffectType effect);
 /// Includes the effect's name, since some hosts list parameters without their groups.
 std::string getDisplayName(const ParameterInfo& parameter);
 
-/// The key without its effect. The parameter tree joins identifiers with dots, giving the key
-/// again.
+/// The key without its effect. A parameter's path in the tree is then the whole key.
 std::string getIdentifier(const ParameterInfo& parameter);
 
 /// Ratios read as percentages. Hertz and milliseconds have no suffix, because the host adds it.

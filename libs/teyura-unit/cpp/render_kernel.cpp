@@ -6,7 +6,7 @@ namespace teyura::unit {
 namespace {
 
 void storeMaximum(std::atomic<float>& maximum, float candidate) {
-  if (candidate > maximum) maximum = candidate;
+  if (candidate > maximum) maximum.store(candidate, std::memory_order_relaxed);
 }
 
 /// A late or out-of-order event applies at `currentFrame`, and one past the block at its end.
@@ -21,8 +21,8 @@ uint32_t getEventFrame(const ParameterEvent& event, const RenderBlock& block,
 
 RenderKernel::RenderKernel() {
   for (uint32_t index = 0; index < kParameterCount; ++index) {
-    slots_[index].target = Target{kParameters[index].defaultValue, 0};
-    slots_[index].liveValue = kParameters[index].defaultValue;
+    targets_[index] = Target{kParameters[index].defaultValue, 0};
+    liveValues_[index] = kParameters[index].defaultValue;
   }
 }
 
@@ -33,8 +33,9 @@ bool RenderKernel::allocate(const RenderFormat& format) {
   if (!engine_) return false;
 
   format_ = format;
+  meterIntervalFrames_ = static_cast<uint32_t>(format.sampleRate * kMeterIntervalMs / 1000);
   for (auto& buffer : buffers_) buffer.resize(format.maxFrameCount);
-  for (Slot& slot : slots_) slot.isPending = true;
+  pendingMask_ = ~kResetBit;
   return true;
 }
 
@@ -60,13 +61,20 @@ RenderStatus RenderKernel::render(RenderBlock& block, RenderHost& host) {
     currentFrame = eventFrame;
   }
   processFrames(block, currentFrame, block.frameCount);
-  storeMeters();
+
+  unmeteredFrameCount_ += block.frameCount;
+  if (unmeteredFrameCount_ >= meterIntervalFrames_) storeMeters();
   return RenderStatus::kOk;
 }
 
 void RenderKernel::setTarget(ValidValue target, float smoothingMs) {
-  slots_[target.index].target = Target{target.value, smoothingMs};
-  slots_[target.index].isPending = true;
+  targets_[target.index] = Target{target.value, smoothingMs};
+  pendingMask_ |= 1u << target.index;
+}
+
+void RenderKernel::setInputMuted(bool isMuted) {
+  isInputMuted_ = isMuted;
+  pendingMask_ |= kInputMuteBit;
 }
 
 std::optional<Peaks> RenderKernel::takePeaks() {
@@ -86,39 +94,36 @@ RenderStatus RenderKernel::prepareBuffers(RenderBlock& block, RenderHost& host) 
   return RenderStatus::kOk;
 }
 
-/// Leaves the input in `buffers_`. Memory that the host substitutes is copied, since it may be
-/// another channel's output.
 bool RenderKernel::pullInput(RenderHost& host, uint32_t frameCount) {
-  ChannelPointers inputs = {buffers_[0].data(), buffers_[1].data()};
-  if (!host.pullInput(inputs, format_.channels.inputCount, frameCount)) return false;
+  inputs_ = {buffers_[0].data(), buffers_[1].data()};
+  if (!host.pullInput(inputs_, format_.channels.inputCount, frameCount)) return false;
 
   for (uint32_t channel = 0; channel < format_.channels.inputCount; ++channel) {
-    float* buffer = buffers_[channel].data();
-    if (!inputs[channel]) {
-      std::fill_n(buffer, frameCount, 0.0f);
-    } else if (inputs[channel] != buffer) {
-      std::copy_n(inputs[channel], frameCount, buffer);
-    }
+    if (inputs_[channel]) continue;
+    inputs_[channel] = buffers_[channel].data();
+    std::fill_n(inputs_[channel], frameCount, 0.0f);
   }
+  if (format_.channels.inputCount == 1) inputs_[1] = inputs_[0];
   return true;
 }
 
 void RenderKernel::applyPendingWrites() {
-  // Read first, so that the reset jumps to every value that was written before it was requested.
-  const bool shouldReset = isResetPending_.exchange(false);
+  if (pendingMask_ == 0) return;
+  const uint32_t pendingMask = pendingMask_.exchange(0);
   for (uint32_t index = 0; index < kParameterCount; ++index) {
-    if (!slots_[index].isPending.exchange(false)) continue;
-    const Target target = slots_[index].target;
+    if ((pendingMask & (1u << index)) == 0) continue;
+    const Target target = targets_[index];
     teyura_set(engine_.get(), kParameters[index].address, target.value, target.smoothingMs);
   }
-  teyura_set_input_muted(engine_.get(), isInputMuted_);
-  if (shouldReset) teyura_reset(engine_.get());
+  if (pendingMask & kInputMuteBit) teyura_set_input_muted(engine_.get(), isInputMuted_);
+  // Last, so that it jumps to the new values.
+  if (pendingMask & kResetBit) teyura_reset(engine_.get());
 }
 
 void RenderKernel::applyEvent(const ParameterEvent& event) {
   const auto target = validateValue(event.address, event.value);
   if (!target) return;
-  slots_[target->index].target = Target{target->value, 0};
+  targets_[target->index].store({target->value, 0}, std::memory_order_relaxed);
   teyura_ramp(engine_.get(), kParameters[target->index].address, target->value,
               event.rampFrameCount);
 }
@@ -128,8 +133,7 @@ void RenderKernel::processFrames(const RenderBlock& block, uint32_t startFrame, 
   ChannelPointers inputs{};
   ChannelPointers outputs{};
   for (uint32_t channel = 0; channel < block.outputCount; ++channel) {
-    const uint32_t inputChannel = format_.channels.inputCount == 1 ? 0 : channel;
-    inputs[channel] = buffers_[inputChannel].data() + startFrame;
+    inputs[channel] = inputs_[channel] + startFrame;
     outputs[channel] = block.outputs[channel] + startFrame;
   }
   teyura_process(engine_.get(), inputs.data(), outputs.data(), block.outputCount,
@@ -138,11 +142,13 @@ void RenderKernel::processFrames(const RenderBlock& block, uint32_t startFrame, 
 
 void RenderKernel::storeMeters() {
   for (uint32_t index = 0; index < kParameterCount; ++index) {
-    slots_[index].liveValue = teyura_get_live_value(engine_.get(), kParameters[index].address);
+    const float value = teyura_get_live_value(engine_.get(), kParameters[index].address);
+    liveValues_[index].store(value, std::memory_order_relaxed);
   }
   storeMaximum(inputPeak_, teyura_take_input_peak(engine_.get()));
   storeMaximum(outputPeak_, teyura_take_output_peak(engine_.get()));
-  hasNewPeaks_ = true;
+  hasNewPeaks_.store(true, std::memory_order_release);
+  unmeteredFrameCount_ = 0;
 }
 
 }  // namespace teyura::unit

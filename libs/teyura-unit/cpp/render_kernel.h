@@ -25,6 +25,9 @@ struct Peaks {
 /// outlive each engine.
 class RenderKernel {
  public:
+  /// Storing the meters costs as much as rendering a short block, and they are read at only 60 Hz.
+  static constexpr double kMeterIntervalMs = 5;
+
   RenderKernel();
 
   /// A host never runs these three concurrently. `allocate` returns false for an unsupported
@@ -40,12 +43,13 @@ class RenderKernel {
 
   /// Any thread, lock-free. Writes take effect at the start of the next block.
   void setTarget(ValidValue target, float smoothingMs);
-  void setInputMuted(bool isMuted) { isInputMuted_ = isMuted; }
-  void requestReset() { isResetPending_ = true; }
-  float getTarget(uint32_t index) const { return slots_[index].target.load().value; }
-  float getLiveValue(uint32_t index) const { return slots_[index].liveValue; }
+  void setInputMuted(bool isMuted);
+  void requestReset() { pendingMask_ |= kResetBit; }
+  float getTarget(uint32_t index) const { return targets_[index].load().value; }
 
-  /// Any thread. Returns nothing if no block was rendered since the previous call.
+  /// Any thread. These meters are stored after a block, at most once in each kMeterIntervalMs of
+  /// audio. `takePeaks` returns nothing if they were not stored since its previous call.
+  float getLiveValue(uint32_t index) const { return liveValues_[index]; }
   std::optional<Peaks> takePeaks();
 
  private:
@@ -55,11 +59,9 @@ class RenderKernel {
   };
   static_assert(std::atomic<Target>::is_always_lock_free);
 
-  struct Slot {
-    std::atomic<Target> target;
-    std::atomic<bool> isPending;
-    std::atomic<float> liveValue;
-  };
+  /// `pendingMask_` has one bit for each parameter index, and then these two.
+  static constexpr uint32_t kInputMuteBit = 1u << kParameterCount;
+  static constexpr uint32_t kResetBit = 1u << (kParameterCount + 1);
 
   RenderStatus prepareBuffers(RenderBlock& block, RenderHost& host);
   bool pullInput(RenderHost& host, uint32_t frameCount);
@@ -71,10 +73,16 @@ class RenderKernel {
   RenderFormat format_{};
   std::unique_ptr<TeyuraDsp, decltype(&teyura_destroy)> engine_{nullptr, teyura_destroy};
   std::array<std::vector<float>, kMaxChannelCount> buffers_;
+  /// The current block's input, in `buffers_` or in the host's memory.
+  ChannelPointers inputs_{};
+  uint32_t meterIntervalFrames_ = 0;
+  uint32_t unmeteredFrameCount_ = 0;
 
-  ParameterArray<Slot> slots_;
+  ParameterArray<std::atomic<Target>> targets_;
   std::atomic<bool> isInputMuted_ = false;
-  std::atomic<bool> isResetPending_ = false;
+  std::atomic<uint32_t> pendingMask_ = 0;
+
+  ParameterArray<std::atomic<float>> liveValues_;
   std::atomic<bool> hasNewPeaks_ = false;
   std::atomic<float> inputPeak_ = 0;
   std::atomic<float> outputPeak_ = 0;

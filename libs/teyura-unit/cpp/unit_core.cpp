@@ -34,7 +34,7 @@ class UnitCore::EchoFilter final : public RenderHost {
 RenderStatus UnitCore::render(RenderBlock& block, RenderHost& host, double nowMs) {
   EchoFilter filter(*this, host, nowMs);
   const RenderStatus status = kernel_.render(block, filter);
-  if (status == RenderStatus::kOk) renderTimeMs_ = nowMs;
+  if (status == RenderStatus::kOk) renderTimeMs_.store(nowMs, std::memory_order_release);
   return status;
 }
 
@@ -171,7 +171,7 @@ bool UnitCore::restoreState(const UnitState& state) {
 
 bool UnitCore::acceptHostWrite(ValidValue write, double rampMs, double nowMs) {
   if (!tracker_.acceptHostWrite(write, rampMs, nowMs)) return false;
-  isGestureDriven_[write.index] = false;
+  isGestureDriven_[write.index].store(false, std::memory_order_release);
   return true;
 }
 

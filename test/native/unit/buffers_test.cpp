@@ -66,6 +66,20 @@ TEST_CASE("the input may be in the output buffers") {
   }
 }
 
+TEST_CASE("each input may be in the other channel's output buffer") {
+  StrictHost host;
+  Audio buffers = {host.getInput(1, 512), host.getInput(0, 512)};
+  RenderBlock block = host.createBlock(512, {buffers[0].data(), buffers[1].data()});
+  host.pullOverride = [&](ChannelPointers& inputs) {
+    inputs = {block.outputs[1], block.outputs[0]};
+    return true;
+  };
+
+  REQUIRE(host.renderBlock(block) == RenderStatus::kOk);
+
+  CHECK(buffers == StrictHost().render(512));
+}
+
 TEST_CASE("input memory that the host substitutes is left unchanged") {
   StrictHost host;
   const Samples expected = host.getInput(0, 512);

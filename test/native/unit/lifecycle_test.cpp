@@ -109,11 +109,19 @@ TEST_CASE("a muted input is silent from the first sample, and still metered") {
   CHECK(host.unit.takePeaks().value().input == 0.25f);
 }
 
-TEST_CASE("peaks cover every block since the previous call") {
+TEST_CASE("the input can be muted while rendering") {
   StrictHost host;
   host.render(512);
+  host.unit.setInputMuted(true);
+  host.render(2048);
+  CHECK(host.render(512) == Audio(2, Samples(512, 0)));
+}
+
+TEST_CASE("peaks cover every block since the previous call") {
+  StrictHost host;
+  host.render(16);
   host.amplitude = 0.01f;
-  host.render(512);
+  host.render(1024, 16);
 
   CHECK(host.unit.takePeaks().value().input == 0.25f);
   CHECK_FALSE(host.unit.takePeaks().has_value());

@@ -66,6 +66,18 @@ TEST_CASE("one tilt move is one touch, released at its target once it is still")
   CHECK(events.back().value == doctest::Approx(1).epsilon(0.001));
 }
 
+TEST_CASE("repeating an unchanged value does not prolong a touch") {
+  StrictHost reference;
+  reference.writeTilt(kDepth, 1);
+
+  StrictHost host;
+  const Recording repeated =
+      record(host, 120, [&](double, const Recording&) { host.writeTilt(kDepth, 1); });
+
+  CHECK(repeated.events == record(reference, 120).events);
+  CHECK(repeated.events.back().type == kRelease);
+}
+
 TEST_CASE("sensor noise opens no touch") {
   StrictHost host;
   const Recording recording = record(host, 120, [&](double seconds, const Recording&) {
