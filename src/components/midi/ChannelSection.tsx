@@ -1,11 +1,11 @@
 import {useBottomSheet} from '@gorhom/bottom-sheet';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChoiceRow} from '@/components/settings/ChoiceRow';
-import {DisclosureRow} from '@/components/settings/DisclosureRow';
-import {SheetScrollView} from '@/components/settings/SheetScrollView';
+import {ChoiceRow} from '@/components/ui/ChoiceRow';
+import {DisclosureRow} from '@/components/ui/DisclosureRow';
 import {Section} from '@/components/ui/Section';
 import {Sheet} from '@/components/ui/Sheet';
+import {SheetScrollView} from '@/components/ui/SheetScrollView';
 import {MIDI_CHANNEL_COUNT} from '@/config/limits';
 import {useSettingsStore} from '@/hooks/useStores';
 
@@ -52,7 +52,6 @@ export function ChannelSection(): ReactElement {
     <>
       <Section footer={t('midi.channel.hint')}>
         <DisclosureRow
-          icon="music"
           label={t('midi.channel.label')}
           value={channel === null ? t('midi.channel.omni') : String(channel)}
           onPress={() => setSheetOpen(true)}

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {DisclosureRow} from '@/components/settings/DisclosureRow';
+import {DisclosureRow} from '@/components/ui/DisclosureRow';
 import {Row} from '@/components/ui/Row';
 import {Section} from '@/components/ui/Section';
 import {useMidiDeviceStore, useModules} from '@/hooks/useStores';

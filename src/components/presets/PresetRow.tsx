@@ -72,7 +72,7 @@ export const PresetRow = memo(function SwipeableRow({
       overshootRight={false}
       onSwipeableOpenStartDrag={() => onOpen(preset.id)}
       onSwipeableClose={() => onClose(preset.id)}
-      containerStyle={styles.card}
+      containerStyle={[styles.card, isLoaded && styles.loadedCard]}
       childrenContainerStyle={styles.content}
       testID="preset-row">
       <Touchable
@@ -102,6 +102,7 @@ export const PresetRow = memo(function SwipeableRow({
 
 const useStyles = createThemedStyles(colors => ({
   card: {...getCardStyle(colors), marginBottom: SPACING.sm},
+  loadedCard: {borderColor: colors.text},
   content: {flexDirection: 'row', backgroundColor: colors.surface},
   summary: {flex: 1, gap: SPACING.xs, paddingLeft: SPACING.lg, paddingVertical: SPACING.md},
   actionsButton: {paddingHorizontal: SPACING.lg},

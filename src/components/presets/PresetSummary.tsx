@@ -44,7 +44,7 @@ export function PresetSummary({preset, isLoaded}: PresetSummaryProps): ReactElem
 
 const useStyles = createThemedStyles(colors => ({
   header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  name: {flexShrink: 1},
+  name: {flexShrink: 1, minWidth: 0},
   badge: {
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,

@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Row} from '@/components/ui/Row';
 import {Section} from '@/components/ui/Section';
+import {ValueText} from '@/components/ui/ValueText';
 import {useModules} from '@/hooks/useStores';
 import {GuideRow} from './GuideRow';
-import {ValueText} from './ValueText';
 
 export function AboutSection(): ReactElement {
   const {t} = useTranslation();

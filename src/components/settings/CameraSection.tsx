@@ -1,9 +1,9 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {DisclosureRow} from '@/components/ui/DisclosureRow';
 import {Section} from '@/components/ui/Section';
 import {useFormatters} from '@/i18n/useFormatters';
 import {CAMERA_POSITIONS} from '@/types/settings';
-import {DisclosureRow} from './DisclosureRow';
 import {HandRangeSheet} from './HandRangeSheet';
 import {SettingSegments} from './SettingSegments';
 import {SettingSlider} from './SettingSlider';

@@ -4,12 +4,12 @@ import {StyleSheet, View} from 'react-native';
 import {CameraStage} from '@/components/perform/CameraStage';
 import {Card} from '@/components/ui/Card';
 import {Sheet} from '@/components/ui/Sheet';
+import {SheetScrollView} from '@/components/ui/SheetScrollView';
 import {useFormFactor} from '@/hooks/useRootSize';
 import {useCameraStore} from '@/hooks/useStores';
 import {SPACING} from '@/theme/metrics';
 import {HandRangeControls} from './HandRangeControls';
 import {OpennessMeter} from './OpennessMeter';
-import {SheetScrollView} from './SheetScrollView';
 import {useHandRangeText} from './useHandRangeText';
 
 /** Runs the camera for as long as it is open, whatever the control mode. */

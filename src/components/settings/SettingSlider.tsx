@@ -1,9 +1,10 @@
 import type {ReactElement} from 'react';
 import {Row} from '@/components/ui/Row';
 import {Slider} from '@/components/ui/Slider';
+import {Text} from '@/components/ui/Text';
+import {ValueText} from '@/components/ui/ValueText';
 import {SETTING_LIMITS} from '@/config/limits';
 import {useSettingsStore} from '@/hooks/useStores';
-import {ValueText} from './ValueText';
 
 interface SettingSliderProps {
   name: keyof typeof SETTING_LIMITS;
@@ -27,7 +28,6 @@ export function SettingSlider({
   return (
     <Row
       label={label}
-      description={description}
       trailing={
         <ValueText aria-hidden testID={`value-${name}`}>
           {valueText}
@@ -43,6 +43,12 @@ export function SettingSlider({
         onChange={newValue => updateSettings({[name]: newValue})}
         testID={`slider-${name}`}
       />
+      {description !== undefined && (
+        // Beside the value it would rewrap as the value's width changes, and shift the slider.
+        <Text variant="caption" color="textSecondary">
+          {description}
+        </Text>
+      )}
     </Row>
   );
 }

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SettingSegments} from '@/components/settings/SettingSegments';
-import {ValueText} from '@/components/settings/ValueText';
 import {Row} from '@/components/ui/Row';
 import {Section} from '@/components/ui/Section';
+import {ValueText} from '@/components/ui/ValueText';
 import {useAudioStore, useSettingsStore} from '@/hooks/useStores';
 import {useFormatters} from '@/i18n/useFormatters';
 import {BUFFER_FRAME_OPTIONS} from '@/types/audio';

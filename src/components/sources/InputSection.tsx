@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChoiceRow} from '@/components/settings/ChoiceRow';
+import {ChoiceRow} from '@/components/ui/ChoiceRow';
 import {Row} from '@/components/ui/Row';
 import {Section} from '@/components/ui/Section';
 import {useAudioStore, useInstrumentStore, useSettingsStore} from '@/hooks/useStores';

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {DisclosureRow} from '@/components/settings/DisclosureRow';
 import {Dialog} from '@/components/ui/Dialog';
+import {DisclosureRow} from '@/components/ui/DisclosureRow';
 import {Row} from '@/components/ui/Row';
 import {Section} from '@/components/ui/Section';
 import {useInstrumentStore, useSettingsStore} from '@/hooks/useStores';

@@ -8,7 +8,7 @@ export const midi = {
     transports: {usb: 'USB', bluetooth: 'Bluetooth'},
     connected: 'Connected',
     notConnected: 'Not connected',
-    networkHint: 'MIDI from a computer on this network',
+    networkHint: 'From a computer nearby',
     empty: 'No MIDI device connected',
     emptyHint: 'Plug one in by USB, or pair it below.',
     pair: 'Pair Bluetooth MIDI',

@@ -14,7 +14,7 @@ export const settings = {
   },
   handRange: {
     label: 'Hand range',
-    hint: 'Fit openness to your own hand.',
+    hint: 'Fit it to your own hand.',
     value: '{{closed}}–{{open}}%',
     instructions:
       'Hold each pose in view and tap its button. The bar should go from empty to full.',

@@ -10,7 +10,7 @@ export const midi: typeof english = {
     transports: {usb: 'USB', bluetooth: 'Bluetooth'},
     connected: '接続済み',
     notConnected: '未接続',
-    networkHint: '同じネットワークのパソコンから受信',
+    networkHint: 'LAN上のパソコンから受信',
     empty: 'MIDI機器が接続されていません',
     emptyHint: 'USBでつなぐか、下からペアリングします。',
     pair: 'Bluetooth MIDIをペアリング',
@@ -26,7 +26,7 @@ export const midi: typeof english = {
     title: 'フットスイッチ',
     hint: '「ラーン」をタップして、コントロールチェンジ（CC）を送るスイッチを踏みます。',
     latching: 'ラッチ式スイッチ',
-    latchingHint: '2回に1回しか反応しないときはオンにします。',
+    latchingHint: '2回に1回しか反応しないときはオン',
   },
   mappings: {
     title: '割り当て一覧',

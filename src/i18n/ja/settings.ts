@@ -19,7 +19,7 @@ export const settings: typeof english = {
   },
   handRange: {
     label: '手の開閉範囲',
-    hint: '自分の手に合わせて調整します。',
+    hint: '自分の手に合わせて調整',
     value: '{{closed}}〜{{open}}%',
     instructions:
       'グーとパーをカメラに映して、それぞれ登録します。バーが端から端まで動けば完了です。',

@@ -10,7 +10,7 @@ export const sources: typeof english = {
   input: {
     title: '入力',
     builtIn: '内蔵マイク',
-    fallback: 'インターフェースの再接続まで使用します',
+    fallback: '再接続までの間、代わりに使用中',
     needsPermission: 'マイクの許可が必要です',
     channel: '入力 {{channel}}',
     noInterface: 'インターフェース未接続',
@@ -31,7 +31,7 @@ export const sources: typeof english = {
         title: '音源を利用できません',
         hint: '「{{name}}」はインストールされていません。',
       },
-      crashed: {title: '音源が停止しました', hint: '「{{name}}」が予期せず終了しました。'},
+      crashed: {title: '音源が停止しました', hint: '「{{name}}」が異常終了しました。'},
     },
     remove: {
       label: '音源を外す',
@@ -40,7 +40,7 @@ export const sources: typeof english = {
       confirm: '外す',
     },
     version: 'バージョン {{version}}',
-    noneInstalled: 'AUv3音源がインストールされていません',
+    noneInstalled: 'AUv3音源が未インストールです',
     noneInstalledHint: 'AUv3対応の音源アプリをインストールして一度起動すると、ここに表示されます。',
     noUi: 'この音源には画面がありません',
     noUiHint: 'MIDIでの演奏とコントロールはそのまま行えます。',
@@ -49,7 +49,7 @@ export const sources: typeof english = {
     title: 'レベル',
     gain: '入力ゲイン',
     monitoring: 'モニター',
-    monitoringHint: 'オフでマイクやインターフェースの音をミュートします。音源には影響しません。',
+    monitoringHint: 'オフにすると入力音をミュートします。ソフト音源には影響しません。',
   },
   engine: {
     title: 'オーディオエンジン',

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Icon, type IconName} from '@/components/ui/Icon';
-import {Row} from '@/components/ui/Row';
 import {RADIUS} from '@/theme/metrics';
 import {createThemedStyles} from '@/theme/useColors';
+import {Icon, type IconName} from './Icon';
+import {Row} from './Row';
 
 const MARK_SIZE = 24;
 

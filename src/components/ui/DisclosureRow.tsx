@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {Icon, type IconName} from '@/components/ui/Icon';
-import {Row} from '@/components/ui/Row';
+import {Icon, type IconName} from './Icon';
+import {Row} from './Row';
 import {ValueText} from './ValueText';
 
 interface DisclosureRowProps {
