@@ -1,5 +1,6 @@
 import throttle from 'lodash.throttle';
 import {useEffect} from 'react';
+import {AppState} from 'react-native';
 import {getMonotonicTimeMs} from '@/services/clock';
 import type {Levels} from '@/types/audio';
 import {useIsVisible} from './useIsVisible';
@@ -31,7 +32,9 @@ export function useLevels(listener: (levels: Levels | null) => void): void {
       redraw(levels);
     });
     const idleTimer = setInterval(() => {
-      if (getMonotonicTimeMs() - lastReportMs > ENGINE_IDLE_TIMEOUT_MS) {
+      const isEngineIdle = getMonotonicTimeMs() - lastReportMs > ENGINE_IDLE_TIMEOUT_MS;
+      // Reports also stop in the background, where tilt and MIDI go on changing the values.
+      if (isEngineIdle && AppState.currentState !== 'background') {
         redraw(null);
       }
     }, IDLE_REDRAW_INTERVAL_MS);

@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {ParameterSheet} from '@/components/parameters/ParameterSheet';
 import {PerformLayout} from '@/components/perform/PerformLayout';
+import {useSavePresetDialog} from '@/components/perform/useSavePresetDialog';
 import {useKeepAwake} from '@/hooks/useKeepAwake';
 import {useScreenInsets} from '@/hooks/useScreenInsets';
 import type {ParamKey} from '@/types/effects';
@@ -10,6 +11,7 @@ import type {ParamKey} from '@/types/effects';
 export function PerformScreen(): ReactElement {
   const {top, bottom, left, right} = useScreenInsets();
   const [sheet, setSheet] = useState<{initialKey: ParamKey | null} | null>(null);
+  const {saveDialog, openSaveDialog} = useSavePresetDialog();
   useKeepAwake();
   return (
     <>
@@ -21,9 +23,13 @@ export function PerformScreen(): ReactElement {
           styles.content,
           {paddingBottom: bottom, paddingLeft: left, paddingRight: right},
         ]}>
-        <PerformLayout onReadoutPress={initialKey => setSheet({initialKey})} />
+        <PerformLayout
+          onReadoutPress={initialKey => setSheet({initialKey})}
+          onSavePreset={openSaveDialog}
+        />
       </ScrollView>
       {sheet && <ParameterSheet initialKey={sheet.initialKey} onClose={() => setSheet(null)} />}
+      {saveDialog}
     </>
   );
 }

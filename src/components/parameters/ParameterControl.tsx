@@ -15,7 +15,7 @@ interface ParameterControlProps {
   param: ParamDefinition;
   /** Tells apart two controls of one parameter that are on screen together. */
   testIDPrefix?: string;
-  /** Smaller text and no gaps, for the smallest plug-in panel. */
+  /** For a small plug-in panel: smaller text, no gaps, and a stepped slider for a choice. */
   isDense?: boolean;
 }
 
@@ -32,7 +32,6 @@ export const ParameterControl = memo(function Control({
   const setValue = useSoundStore(state => state.setValue);
   const setParamTouched = useSoundStore(state => state.setParamTouched);
   const name = getName(param);
-  const textVariant = isDense ? 'captionStrong' : 'label';
 
   function selectChoice(index: number): void {
     setParamTouched(key, true);
@@ -42,19 +41,22 @@ export const ParameterControl = memo(function Control({
 
   return (
     <View style={!isDense && styles.control}>
-      <View style={[styles.header, isDense && !choices && styles.denseSliderHeader]}>
-        <Text variant={textVariant} numberOfLines={isDense ? 1 : undefined} style={styles.name}>
+      <View style={[styles.header, isDense && styles.denseHeader]}>
+        <Text
+          variant={isDense ? 'small' : 'label'}
+          numberOfLines={isDense ? 1 : undefined}
+          style={styles.name}>
           {name}
         </Text>
         <Text
-          variant={textVariant}
+          variant={isDense ? 'captionStrong' : 'label'}
           aria-hidden
           testID={`${testIDPrefix}value-${key}`}
           style={[styles.value, {color: accentColor}]}>
           {formatValueWithUnit(param, value)}
         </Text>
       </View>
-      {choices ? (
+      {choices && !isDense ? (
         <SegmentedControl
           label={name}
           options={choices.map((choice, index) => ({
@@ -84,7 +86,7 @@ export const ParameterControl = memo(function Control({
 const styles = StyleSheet.create({
   control: {gap: SPACING.xs},
   header: {flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm},
-  denseSliderHeader: {marginBottom: -SPACING.sm},
+  denseHeader: {gap: SPACING.xs, marginBottom: -SPACING.sm},
   name: {flex: 1},
   value: {fontVariant: ['tabular-nums']},
 });

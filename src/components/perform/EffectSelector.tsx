@@ -4,10 +4,13 @@ import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {SegmentedControl} from '@/components/ui/SegmentedControl';
 import {Text} from '@/components/ui/Text';
 import {EFFECT_TYPES} from '@/config/parameterTable';
+import {useRootSize} from '@/hooks/useRootSize';
 import {useSoundStore} from '@/hooks/useStores';
 import {COMPACT_FONT_SCALE, SPACING} from '@/theme/metrics';
 import {TYPOGRAPHY} from '@/theme/typography';
 import {EffectGlyph} from './EffectGlyph';
+
+const MIN_UNSCALED_ROOT_WIDTH = 375;
 
 interface EffectSelectorProps {
   /** `compact` has no pictograms, and is one touch target high. */
@@ -19,6 +22,7 @@ export function EffectSelector({size = 'regular', style}: EffectSelectorProps): 
   const {t} = useTranslation();
   const effect = useSoundStore(state => state.sound.effect);
   const setEffect = useSoundStore(state => state.setEffect);
+  const isNarrow = useRootSize().width < MIN_UNSCALED_ROOT_WIDTH;
   const isLarge = size === 'large';
   const options = EFFECT_TYPES.map(value => {
     const name = t(`effects.names.${value}`);
@@ -44,7 +48,7 @@ export function EffectSelector({size = 'regular', style}: EffectSelectorProps): 
               numberOfLines={label.split('\n').length}
               // Five Japanese names fill a phone's width at the default size.
               maxFontSizeMultiplier={isLarge ? COMPACT_FONT_SCALE : 1}
-              adjustsFontSizeToFit
+              adjustsFontSizeToFit={isNarrow}
               style={[styles.label, !isLarge && styles.condensedLabel]}>
               {label}
             </Text>

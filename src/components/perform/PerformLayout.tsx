@@ -1,10 +1,7 @@
 import type {ComponentType, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {ParameterList} from '@/components/parameters/ParameterList';
-import {Card} from '@/components/ui/Card';
-import {PARAMS_BY_EFFECT} from '@/config/effects';
+import {ParameterGrid} from '@/components/parameters/ParameterGrid';
 import {useFormFactor, useRootSize, type FormFactor} from '@/hooks/useRootSize';
-import {useSoundStore} from '@/hooks/useStores';
 import {SPACING} from '@/theme/metrics';
 import {BypassButton} from './BypassButton';
 import {EffectSelector} from './EffectSelector';
@@ -18,13 +15,14 @@ const MIN_TALL_PHONE_HEIGHT = 840;
 
 interface LayoutProps {
   onReadoutPress: ReadoutProps['onPress'];
+  onSavePreset(): void;
 }
 
-function PhonePortraitLayout({onReadoutPress}: LayoutProps): ReactElement {
+function PhonePortraitLayout({onReadoutPress, onSavePreset}: LayoutProps): ReactElement {
   const isTall = useRootSize().height >= MIN_TALL_PHONE_HEIGHT;
   return (
     <View style={[phoneStyles.column, isTall && phoneStyles.tallColumn]}>
-      <PerformHeader />
+      <PerformHeader onSavePreset={onSavePreset} />
       <PerformBanners />
       <EffectSelector />
       <Readouts
@@ -38,7 +36,7 @@ function PhonePortraitLayout({onReadoutPress}: LayoutProps): ReactElement {
   );
 }
 
-function PhoneLandscapeLayout({onReadoutPress}: LayoutProps): ReactElement {
+function PhoneLandscapeLayout({onReadoutPress, onSavePreset}: LayoutProps): ReactElement {
   return (
     <View style={phoneStyles.column}>
       <View style={phoneStyles.row}>
@@ -58,27 +56,17 @@ function PhoneLandscapeLayout({onReadoutPress}: LayoutProps): ReactElement {
           <View style={phoneStyles.fill}>
             <PresetStatus />
           </View>
-          <SavePresetButton hasLabel={false} />
+          <SavePresetButton onPress={onSavePreset} />
         </View>
       </View>
     </View>
   );
 }
 
-/** Always two rows, so that changing the effect moves nothing else. */
-function TabletParameters(): ReactElement {
-  const paramCount = useSoundStore(({sound}) => PARAMS_BY_EFFECT[sound.effect].length);
-  return (
-    <Card style={tabletStyles.parameters}>
-      <ParameterList columnCount={Math.ceil(paramCount / 2)} testIDPrefix="perform-" />
-    </Card>
-  );
-}
-
-function TabletPortraitLayout({onReadoutPress}: LayoutProps): ReactElement {
+function TabletPortraitLayout({onReadoutPress, onSavePreset}: LayoutProps): ReactElement {
   return (
     <View style={tabletStyles.page}>
-      <PerformHeader />
+      <PerformHeader onSavePreset={onSavePreset} />
       <PerformBanners />
       <EffectSelector size="large" />
       <View style={tabletStyles.body}>
@@ -88,15 +76,15 @@ function TabletPortraitLayout({onReadoutPress}: LayoutProps): ReactElement {
         </View>
         <Readouts variant="large" onPress={onReadoutPress} style={tabletStyles.readoutColumn} />
       </View>
-      <TabletParameters />
+      <ParameterGrid />
     </View>
   );
 }
 
-function TabletLandscapeLayout({onReadoutPress}: LayoutProps): ReactElement {
+function TabletLandscapeLayout({onReadoutPress, onSavePreset}: LayoutProps): ReactElement {
   return (
     <View style={tabletStyles.page}>
-      <PerformHeader />
+      <PerformHeader onSavePreset={onSavePreset} />
       <PerformBanners />
       <EffectSelector size="large" />
       <View style={tabletStyles.body}>
@@ -106,7 +94,7 @@ function TabletLandscapeLayout({onReadoutPress}: LayoutProps): ReactElement {
         </View>
         <View style={tabletStyles.valueColumn}>
           <Readouts variant="large" onPress={onReadoutPress} style={tabletStyles.readoutRow} />
-          <TabletParameters />
+          <ParameterGrid />
         </View>
       </View>
     </View>
@@ -147,8 +135,4 @@ const tabletStyles = StyleSheet.create({
   readoutColumn: {width: '42%', gap: SPACING.lg},
   readoutRow: {flex: 1, flexDirection: 'row', gap: SPACING.lg},
   controls: {minHeight: 56},
-  parameters: {
-    paddingHorizontal: SPACING.xl,
-    paddingVertical: SPACING.lg,
-  },
 });

@@ -20,6 +20,8 @@ import type {ParamKey} from '@/types/effects';
 import {ReadoutValue} from './ReadoutValue';
 
 const MIN_VALUE_SIZE: Size = {width: 120, height: 48};
+/** The largest scale at which the longest Japanese name fits half of a phone's width. */
+const NARROW_FONT_SCALE = 1.1;
 
 export interface ReadoutProps {
   readout: 'x' | 'y';
@@ -52,8 +54,7 @@ export function Readout({readout, variant, onPress}: ReadoutProps): ReactElement
             variant={isLarge ? 'heading' : 'label'}
             color={param ? 'text' : 'textSecondary'}
             numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            maxFontSizeMultiplier={variant === 'narrow' ? NARROW_FONT_SCALE : COMPACT_FONT_SCALE}>
             {param ? getName(param) : t('perform.readout.unassigned')}
           </Text>
           <Text

@@ -4,7 +4,6 @@ import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {ScreenTitle} from '@/components/ui/ScreenTitle';
 import {StorageBanner} from '@/components/ui/StorageBanner';
 import {useIsVisible} from '@/hooks/useIsVisible';
-import {useIsTablet} from '@/hooks/useRootSize';
 import {SPACING} from '@/theme/metrics';
 import {AudioBanner} from './AudioBanner';
 import {BypassButton} from './BypassButton';
@@ -18,7 +17,7 @@ interface StyleProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function PerformHeader(): ReactElement {
+export function PerformHeader({onSavePreset}: {onSavePreset(): void}): ReactElement {
   const {t} = useTranslation();
   return (
     <View style={styles.header}>
@@ -26,7 +25,7 @@ export function PerformHeader(): ReactElement {
         <ScreenTitle>{t('perform.title')}</ScreenTitle>
         <PresetStatus />
       </View>
-      <SavePresetButton hasLabel={useIsTablet()} />
+      <SavePresetButton onPress={onSavePreset} />
       <BypassButton />
     </View>
   );

@@ -1,24 +1,39 @@
-import {Portal} from '@gorhom/portal';
-import {useId, type ReactElement, type ReactNode} from 'react';
+import {Portal, PortalHost, PortalProvider} from '@gorhom/portal';
+import {useId, type PropsWithChildren, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-interface OverlayProps {
+interface OverlayProps extends PropsWithChildren {
+  layer: 'sheet' | 'dialog';
   label: string;
   /** Called for VoiceOver's escape gesture. */
   onEscape(): void;
   testID: string;
-  children: ReactNode;
 }
 
 /**
- * A modal layer over the whole root, the tab bar included. It stays inside the root view, because
- * a plug-in has no window of its own. Its children see only the contexts above `UiRoot`'s children.
+ * A modal view hides its siblings from VoiceOver. The layers are nested so that a dialog hides a
+ * sheet, and the sheet does not hide the dialog.
  */
-export function Overlay({label, onEscape, testID, children}: OverlayProps): ReactElement {
-  // The portal host renders all overlays as one list.
+export function OverlayLayers({children}: PropsWithChildren): ReactElement {
+  return (
+    <PortalProvider rootHostName="dialog">
+      <View collapsable={false} style={styles.fill}>
+        {children}
+        <PortalHost name="sheet" />
+      </View>
+    </PortalProvider>
+  );
+}
+
+/**
+ * A modal view over the whole root, the tab bar included. It stays inside the root view, because
+ * a plug-in has no window of its own. Its children see only the contexts above `OverlayLayers`.
+ */
+export function Overlay({layer, label, onEscape, testID, children}: OverlayProps): ReactElement {
+  // A portal host renders its overlays as one list.
   const key = useId();
   return (
-    <Portal>
+    <Portal hostName={layer}>
       <View
         key={key}
         role="dialog"
@@ -33,3 +48,5 @@ export function Overlay({label, onEscape, testID, children}: OverlayProps): Reac
     </Portal>
   );
 }
+
+const styles = StyleSheet.create({fill: {flex: 1}});

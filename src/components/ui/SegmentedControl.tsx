@@ -36,7 +36,6 @@ function renderLabel({label}: SegmentOption<unknown>, color: TextColor): ReactEl
       variant="captionStrong"
       color={color}
       numberOfLines={1}
-      adjustsFontSizeToFit
       maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
       {label}
     </Text>

@@ -1,4 +1,3 @@
-import {PortalProvider} from '@gorhom/portal';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useColorScheme, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -9,6 +8,7 @@ import {LanguageProvider} from '@/i18n/LanguageProvider';
 import type {CoreStores} from '@/store/CoreStores';
 import {ColorSchemeContext, createThemedStyles} from '@/theme/useColors';
 import {ErrorBoundary} from './ErrorBoundary';
+import {OverlayLayers} from './Overlay';
 import {FontScalingContext} from './Text';
 
 interface UiRootProps extends PropsWithChildren {
@@ -37,7 +37,7 @@ export function UiRoot({stores, allowFontScaling = true, children}: UiRootProps)
             <GestureHandlerRootView>
               <MeasuredRoot>
                 <ErrorBoundary>
-                  <PortalProvider>{children}</PortalProvider>
+                  <OverlayLayers>{children}</OverlayLayers>
                 </ErrorBoundary>
               </MeasuredRoot>
             </GestureHandlerRootView>
