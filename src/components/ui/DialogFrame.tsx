@@ -26,7 +26,7 @@ export function DialogFrame({title, onCancel, children}: DialogFrameProps): Reac
   const styles = useStyles();
   const isCompact = useIsDialogCompact();
   return (
-    <Overlay label={title} onEscape={onCancel} testID="dialog">
+    <Overlay layer="dialog" label={title} onEscape={onCancel} testID="dialog">
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
           keyboardShouldPersistTaps="always"

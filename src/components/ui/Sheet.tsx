@@ -113,7 +113,7 @@ export function Sheet({
   const marginHorizontal = Math.max((width - maxWidth) / 2, safeArea.left, safeArea.right);
   useAnnouncement(title);
   return (
-    <Overlay label={title} onEscape={onClose} testID={testID}>
+    <Overlay layer="sheet" label={title} onEscape={onClose} testID={testID}>
       <SheetTitlesContext value={titles}>
         <BottomSheet
           snapPoints={snapPoints}
