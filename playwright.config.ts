@@ -5,6 +5,7 @@ const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 const port = Number(process.env.TEYURA_TEST_PORT ?? 5273);
 const baseURL = `http://localhost:${port}`;
+const viteOptions = `--config dev/vite.config.mts --outDir ../build/rig-${port} --logLevel error`;
 const executablePath =
   process.env.TEYURA_CHROMIUM ??
   CHROMIUM_COMMANDS.map(command => which.sync(command, {nothrow: true})).find(Boolean);
@@ -15,7 +16,6 @@ export default defineConfig({
   forbidOnly: true,
   // Each page renders audio in real time.
   workers: 1,
-  // The first test also waits for Vite to fill a cold dependency cache.
   timeout: 180_000,
   expect: {timeout: 20_000},
   use: {
@@ -31,8 +31,10 @@ export default defineConfig({
     {name: 'recordings', testDir: 'test/recordings', testMatch: '*.spec.ts'},
   ],
   webServer: {
-    command: `npm run dev -- --mode test --port ${port} --strictPort`,
+    command: `npx vite build ${viteOptions} && npx vite preview ${viteOptions} --port ${port} --strictPort`,
+    // Keeps React's warnings, which fail a test.
+    env: {NODE_ENV: 'development'},
     url: baseURL,
-    timeout: 120_000,
+    timeout: 300_000,
   },
 });

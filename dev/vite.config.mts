@@ -32,8 +32,17 @@ export default defineConfig(({mode}) => ({
       plugins: [createWorkletsPlugin([LIBRARIES_WITH_WORKLETS])],
     },
   },
+  // Only the browser tests use this bundle. Their many page loads are slow on unbundled modules.
+  build: {
+    minify: false,
+    emptyOutDir: true,
+    rolldownOptions: {input: ['dev/index.html', 'dev/host/index.html'].map(resolveProjectPath)},
+  },
   plugins: [
-    createWorkletsPlugin(['App.tsx', 'src/**/*.{ts,tsx}'].map(resolveProjectPath)),
+    createWorkletsPlugin([
+      LIBRARIES_WITH_WORKLETS,
+      ...['App.tsx', 'src/**/*.{ts,tsx}'].map(resolveProjectPath),
+    ]),
     createPortCachePlugin(resolveProjectPath('node_modules/.vite')),
     createStaticDirectoryPlugin(GUIDE_URL_PATH, resolveProjectPath('guide')),
     createStaticDirectoryPlugin(

@@ -1,6 +1,13 @@
-import type {Options, Results} from '@mediapipe/hands';
+import type {Hands, Options, Results} from '@mediapipe/hands';
 import type {Joint} from '@/types/gesture';
 import {MEDIAPIPE_URL_PATH} from '../staticPaths.mts';
+
+declare global {
+  interface Window {
+    /** Defined by MediaPipe's hands.js, which exports nothing. */
+    Hands: typeof Hands;
+  }
+}
 
 export interface HandDetector {
   detectHands(video: HTMLVideoElement): Promise<Joint[][]>;
@@ -14,9 +21,13 @@ function convertResults({multiHandLandmarks, multiHandedness}: Results): Joint[]
   );
 }
 
+function locateFile(fileName: string): string {
+  return `${MEDIAPIPE_URL_PATH}/${fileName}`;
+}
+
 export async function loadHandDetector(isMirrored: boolean): Promise<HandDetector> {
-  const {Hands} = await import('@mediapipe/hands');
-  const solution = new Hands({locateFile: fileName => `${MEDIAPIPE_URL_PATH}/${fileName}`});
+  await import(/* @vite-ignore */ locateFile('hands.js'));
+  const solution = new window.Hands({locateFile});
   const options: Options & {useCpuInference: boolean} = {
     selfieMode: isMirrored,
     maxNumHands: 2,

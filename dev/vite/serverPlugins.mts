@@ -1,14 +1,17 @@
 import path from 'node:path';
 import serveStatic from 'serve-static';
-import type {Plugin} from 'vite';
+import type {Plugin, PreviewServer, ViteDevServer} from 'vite';
 
 /** Serves `directory` at `urlPath` without transforming its files. */
 export function createStaticDirectoryPlugin(urlPath: string, directory: string): Plugin {
+  function addMiddleware(server: ViteDevServer | PreviewServer): void {
+    server.middlewares.use(urlPath, serveStatic(directory));
+  }
+
   return {
     name: `teyura:static:${urlPath}`,
-    configureServer(server) {
-      server.middlewares.use(urlPath, serveStatic(directory));
-    },
+    configureServer: addMiddleware,
+    configurePreviewServer: addMiddleware,
   };
 }
 
