@@ -1,10 +1,7 @@
 import {useState, type ComponentType, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
-import {PresetNameDialog} from '@/components/perform/PresetNameDialog';
+import {useSavePresetDialog} from '@/components/perform/useSavePresetDialog';
 import {StorageBanner} from '@/components/ui/StorageBanner';
-import {usePresetStore, useSoundStore} from '@/hooks/useStores';
-import type {PresetContent} from '@/types/sound';
 import {FullArrangement} from './arrangements/FullArrangement';
 import {SmallArrangement} from './arrangements/SmallArrangement';
 import {TallArrangement} from './arrangements/TallArrangement';
@@ -26,13 +23,10 @@ const VIEWS: Record<Arrangement | PageName, ComponentType<PanelActions>> = {
 };
 
 export function Panel(): ReactElement {
-  const {t} = useTranslation();
   const {arrangement, width, height, gap} = usePanelLayout();
-  const capturePreset = useSoundStore(state => state.capturePreset);
-  const savePreset = usePresetStore(state => state.savePreset);
   const [pageStack, setPageStack] = useState<PageName[]>([]);
   // Kept above the arrangements, because a host may resize the panel when the keyboard appears.
-  const [contentToSave, setContentToSave] = useState<PresetContent | null>(null);
+  const {saveDialog, openSaveDialog} = useSavePresetDialog();
   const CurrentView = VIEWS[arrangement === 'full' ? arrangement : (pageStack[0] ?? arrangement)];
 
   return (
@@ -45,18 +39,12 @@ export function Panel(): ReactElement {
             <CurrentView
               onOpenPage={pageName => setPageStack([pageName, ...pageStack])}
               onClosePage={() => setPageStack(pageStack.slice(1))}
-              onSavePreset={() => setContentToSave(capturePreset())}
+              onSavePreset={openSaveDialog}
             />
           </View>
         </ScrollView>
       </ScrollView>
-      {contentToSave && (
-        <PresetNameDialog
-          title={t('perform.preset.save')}
-          onSubmit={name => savePreset(name, contentToSave)}
-          onClose={() => setContentToSave(null)}
-        />
-      )}
+      {saveDialog}
     </>
   );
 }

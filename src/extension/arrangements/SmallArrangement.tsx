@@ -25,6 +25,7 @@ function selectMotionVariant({sound, isHeld}: SoundState): ButtonVariant {
 export function SmallArrangement({onOpenPage}: PanelActions): ReactElement {
   const {t} = useTranslation();
   const {height, gap} = usePanelLayout();
+  const motionVariant = useSoundStore(selectMotionVariant);
   const hasFooter = height >= MIN_HEIGHT_WITH_FOOTER;
   const motionLabel = t('effects.modes.motion');
   const motionButton = (
@@ -32,7 +33,7 @@ export function SmallArrangement({onOpenPage}: PanelActions): ReactElement {
       icon="smartphone"
       aria-label={motionLabel}
       label={hasFooter ? motionLabel : undefined}
-      variant={useSoundStore(selectMotionVariant)}
+      variant={motionVariant}
       onPress={() => onOpenPage('motion')}
       testID="open-motion"
       style={!hasFooter && styles.fill}

@@ -21,7 +21,7 @@ export function MotionCard({onOpenMappings, style}: MotionCardProps): ReactEleme
   const [size, handleLayout] = useMeasuredSize();
   return (
     <Card style={[isDense ? styles.denseCard : styles.card, style]}>
-      <View onLayout={handleLayout} style={styles.controls}>
+      <View onLayout={handleLayout} testID="motion-controls" style={styles.controls}>
         {size && <MotionControls size={size} onOpenMappings={onOpenMappings} />}
       </View>
       <View style={styles.note}>
