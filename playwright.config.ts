@@ -2,10 +2,10 @@ import {defineConfig} from '@playwright/test';
 import which from 'which';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const VITE_OPTIONS = '--config dev/vite.config.mts --logLevel error';
 
 const port = Number(process.env.TEYURA_TEST_PORT ?? 5273);
 const baseURL = `http://localhost:${port}`;
-const viteOptions = `--config dev/vite.config.mts --outDir ../build/rig-${port} --logLevel error`;
 const executablePath =
   process.env.TEYURA_CHROMIUM ??
   CHROMIUM_COMMANDS.map(command => which.sync(command, {nothrow: true})).find(Boolean);
@@ -31,9 +31,9 @@ export default defineConfig({
     {name: 'recordings', testDir: 'test/recordings', testMatch: '*.spec.ts'},
   ],
   webServer: {
-    command: `npx vite build ${viteOptions} && npx vite preview ${viteOptions} --port ${port} --strictPort`,
-    // Keeps React's warnings, which fail a test.
-    env: {NODE_ENV: 'development'},
+    command: `npx vite build ${VITE_OPTIONS} && npx vite preview ${VITE_OPTIONS}`,
+    // A development build keeps React's warnings, which fail a test.
+    env: {NODE_ENV: 'development', TEYURA_RIG_PORT: String(port)},
     url: baseURL,
     timeout: 300_000,
   },

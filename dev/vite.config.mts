@@ -4,6 +4,9 @@ import {GUIDE_URL_PATH, MEDIAPIPE_URL_PATH} from './staticPaths.mts';
 import {createPortCachePlugin, createStaticDirectoryPlugin} from './vite/serverPlugins.mts';
 import {createWorkletsPlugin} from './vite/workletsPlugin.mts';
 
+// The port also names the cache and bundle directories, so concurrent servers share neither.
+const port = Number(process.env.TEYURA_RIG_PORT ?? 5173);
+
 const SOURCE_EXTENSIONS = ['.mjs', '.js', '.ts', '.tsx', '.json'];
 // React Native libraries ship their browser support as `.web.*` files.
 const extensions = [...SOURCE_EXTENSIONS.map(suffix => `.web${suffix}`), ...SOURCE_EXTENSIONS];
@@ -20,10 +23,11 @@ export default defineConfig(({mode}) => ({
   appType: 'mpa',
   server: {
     host: 'localhost',
-    port: 5173,
+    port,
     // Saving a file must not reload a page that a test is driving.
     watch: mode === 'test' ? null : {},
   },
+  preview: {port, strictPort: true},
   define: {__DEV__: 'true', global: 'globalThis'},
   resolve: {alias: {'react-native': 'react-native-web'}, extensions, tsconfigPaths: true},
   optimizeDeps: {
@@ -34,8 +38,9 @@ export default defineConfig(({mode}) => ({
   },
   // Only the browser tests use this bundle. Their many page loads are slow on unbundled modules.
   build: {
-    minify: false,
+    outDir: resolveProjectPath(`build/rig-${port}`),
     emptyOutDir: true,
+    minify: false,
     rolldownOptions: {input: ['dev/index.html', 'dev/host/index.html'].map(resolveProjectPath)},
   },
   plugins: [
