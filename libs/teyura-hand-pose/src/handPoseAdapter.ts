@@ -21,10 +21,10 @@ interface HandPoseDependencies {
 
 /** The state of one `start` call, until the next `start` or `stop` supersedes it. */
 interface CaptureRequest {
-  isConfigured: boolean;
-  hasDeliveredFrame: boolean;
+  phase: 'configuring' | 'starting' | 'running' | 'restarting';
   previewOrientation?: InterfaceOrientation;
-  sessionError?: Error;
+  resolveStart(): void;
+  rejectStart(error: Error): void;
 }
 
 export function createHandPoseAdapter(dependencies: HandPoseDependencies): HandPoseModule {
@@ -36,10 +36,15 @@ export function createHandPoseAdapter(dependencies: HandPoseDependencies): HandP
   let activeRequest: CaptureRequest | undefined;
 
   function handleDetection(detection: HandDetection): void {
-    if (!activeRequest?.isConfigured) {
+    if (!activeRequest || activeRequest.phase === 'configuring') {
       return;
     }
-    activeRequest.hasDeliveredFrame = true;
+    // Only a frame proves that the camera opened. AVCaptureSession reports a failed start through
+    // its error notification, which can arrive seconds after the session's `start` has resolved.
+    if (activeRequest.phase !== 'running') {
+      activeRequest.phase = 'running';
+      activeRequest.resolveStart();
+    }
     const orientation = getInterfaceOrientation();
     // vision-camera rotates its preview only when the device moves. It misses the rotation that
     // follows the release of the rotation lock, which would leave the skeleton off the hand.
@@ -52,14 +57,12 @@ export function createHandPoseAdapter(dependencies: HandPoseDependencies): HandP
   }
 
   function handleSessionError(error: Error): void {
-    if (!activeRequest) {
-      return;
-    }
-    activeRequest.sessionError = error;
-    // A runtime error, such as a media services reset, stops the session. Requiring a frame between
-    // restarts prevents a loop when the camera keeps failing.
-    if (activeRequest.hasDeliveredFrame) {
-      activeRequest.hasDeliveredFrame = false;
+    if (activeRequest?.phase === 'starting') {
+      failRequest(activeRequest, error);
+    } else if (activeRequest?.phase === 'running') {
+      // A runtime error, such as a media services reset, stops the session. Requiring a frame
+      // between restarts prevents a loop when the camera keeps failing.
+      activeRequest.phase = 'restarting';
       session?.start();
     }
   }
@@ -101,33 +104,35 @@ export function createHandPoseAdapter(dependencies: HandPoseDependencies): HandP
     if (request !== activeRequest) {
       return;
     }
-    request.isConfigured = true;
+    request.phase = 'starting';
     await openedSession.start();
-    // AVCaptureSession reports a failed start only through its error notification.
-    if (request.sessionError && !openedSession.isRunning) {
-      throw request.sessionError;
+  }
+
+  function failRequest(request: CaptureRequest, error: Error): void {
+    if (request === activeRequest) {
+      request.rejectStart(error);
+      stop();
     }
   }
 
+  function replaceRequest(request: CaptureRequest | undefined): void {
+    activeRequest?.resolveStart();
+    activeRequest = request;
+  }
+
   function stop(): void {
-    activeRequest = undefined;
+    replaceRequest(undefined);
     // The session runs its calls on a serial queue, so this follows any start that is in progress.
     session?.stop();
   }
 
   return {
-    async start(camera) {
-      const request: CaptureRequest = {isConfigured: false, hasDeliveredFrame: false};
-      activeRequest = request;
-      try {
-        await runRequest(request, camera);
-      } catch (error) {
-        if (request === activeRequest) {
-          stop();
-          throw error;
-        }
-      }
-    },
+    start: camera =>
+      new Promise((resolveStart, rejectStart) => {
+        const request: CaptureRequest = {phase: 'configuring', resolveStart, rejectStart};
+        replaceRequest(request);
+        runRequest(request, camera).catch(error => failRequest(request, error));
+      }),
     stop,
     onObservation(listener) {
       listeners.add(listener);
