@@ -44,8 +44,5 @@ export function createSystemAdapter({native, appState, linking}: SystemDependenc
 /** TEYURA_GUIDE_ADDRESS has no scheme, because an xcconfig file reads `//` as a comment. */
 export function readGuideUrl(native: Pick<Spec, 'getInfoString'>): string | null {
   const address = native.getInfoString('TeyuraGuideAddress');
-  if (address === '') {
-    return null;
-  }
-  return `https://${address}${address.endsWith('/') ? '' : '/'}`;
+  return address === '' ? null : `https://${address}`;
 }

@@ -108,8 +108,7 @@ describe('runBackgroundTask', () => {
 describe('readGuideUrl', () => {
   it.each([
     ['', null],
-    ['example.com/guide', 'https://example.com/guide/'],
-    ['example.com/guide/', 'https://example.com/guide/'],
+    ['example.com/guide', 'https://example.com/guide'],
   ])('converts the address "%s" to %s', (address, expectedUrl) => {
     const infoPlist = {TeyuraGuideAddress: address};
 
