@@ -35,10 +35,12 @@ export const EXTENSION_TARGET: Target = {
   forbiddenModules: [
     ...DEVELOPMENT_MODULES,
     'libs/teyura-hand-pose/',
+    'node_modules/@gorhom/bottom-sheet/',
     'node_modules/@react-navigation/',
     'node_modules/react-native-screens/',
     'node_modules/react-native-vision-camera/',
     'src/navigation/',
+    'src/screens/',
   ],
   maxBytecodeBytes: 4_000_000,
   localizedKeys: ['CFBundleDisplayName', 'NSMotionUsageDescription'],
