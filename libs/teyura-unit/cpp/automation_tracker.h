@@ -6,6 +6,7 @@
 #include <limits>
 #include <optional>
 
+#include "automation_publisher.h"
 #include "parameter_lookup.h"
 
 namespace teyura::unit {
@@ -15,18 +16,25 @@ inline constexpr double kNeverMs = -std::numeric_limits<double>::infinity();
 
 /// Separates a host's own changes from echoes of the values that the unit published to it.
 ///
-/// The parameter tree reports each published value back at once, and a recording host may also send
-/// it again later as a render event. Neither says where it came from, so an echo is recognised by
-/// its value. Every method is lock-free; only `recordPublished` is limited to one thread at a time.
+/// A recording host may send each published value back, through the tree or as a render event.
+/// Neither says where it came from, so an echo is recognised by its value. A host's own change can
+/// have such a value too. Echoes end with the latest published value, so a match with an earlier
+/// one is only deferred: it counts as a change if nothing follows it.
+///
+/// Every method is lock-free; only `recordPublished` is limited to one thread at a time.
 class AutomationTracker {
  public:
   /// Covers a round trip through the host and two 4096-frame blocks at 22.05 kHz.
   static constexpr double kEchoWindowMs = 500;
 
-  void recordPublished(ValidValue published, double nowMs);
+  void recordPublished(const AutomationEvent& event, double nowMs);
+  void clearPublished();
 
-  /// Records a write from the host and returns true, unless the write is an echo.
+  /// Records a write from the host and returns true, unless the write may be an echo.
   bool acceptHostWrite(ValidValue write, double rampMs, double nowMs);
+
+  /// Returns the deferred write once no echo can follow it any more.
+  std::optional<float> takeDeferredWrite(uint32_t index, double nowMs);
 
   /// Counts from the end of the host's last step or ramp. Returns infinity if there was none.
   double getAgeMs(uint32_t index, double nowMs) const;
@@ -52,11 +60,14 @@ class AutomationTracker {
     std::array<Publication, kCapacity> publications;
     std::atomic<uint32_t> start = 0;
     std::atomic<uint32_t> end = 0;
+    /// The latest kValue event. A host may or may not echo the release that follows it.
+    Publication latestValue;
+    std::atomic<float> deferredValue = NAN;
     std::atomic<double> changeTimeMs = kNeverMs;
     std::atomic<float> changedValue = NAN;
   };
 
-  bool isEcho(ValidValue write, double nowMs) const;
+  bool isRecentlyPublished(ValidValue write, double nowMs) const;
 
   ParameterArray<History> histories_;
 };

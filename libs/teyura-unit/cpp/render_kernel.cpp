@@ -123,6 +123,9 @@ void RenderKernel::applyPendingWrites() {
 void RenderKernel::applyEvent(const ParameterEvent& event) {
   const auto target = validateValue(event.address, event.value);
   if (!target) return;
+  // A write from earlier in this block would make the next block jump to the end of a ramp.
+  const uint32_t pendingBit = 1u << target->index;
+  if (pendingMask_.load(std::memory_order_relaxed) & pendingBit) pendingMask_ &= ~pendingBit;
   targets_[target->index].store({target->value, 0}, std::memory_order_relaxed);
   teyura_ramp(engine_.get(), kParameters[target->index].address, target->value,
               event.rampFrameCount);

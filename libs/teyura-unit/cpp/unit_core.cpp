@@ -42,6 +42,8 @@ void UnitCore::setOffline(bool isOffline) {
   isOffline_ = isOffline;
   if (!isOffline) return;
   for (auto& isDriven : isGestureDriven_) isDriven = false;
+  // The echo window is in real time, so it would cover many seconds of a bounce.
+  tracker_.clearPublished();
 }
 
 void UnitCore::setValue(uint64_t address, float value, float smoothingMs) {
@@ -59,6 +61,7 @@ float UnitCore::getLiveValue(uint64_t address) const {
 }
 
 void UnitCore::setHostValue(uint64_t address, float value, double nowMs) {
+  if (value == publishingValue_ && address == publishingAddress_) return;
   const auto write = validateHostValue(address, value);
   if (write && acceptHostWrite(*write, 0, nowMs)) kernel_.setTarget(*write, 0);
 }
@@ -67,6 +70,14 @@ float UnitCore::getHostValue(uint64_t address) const {
   const auto index = findParameterIndex(address);
   if (index && isGestureDriven_[*index]) return publisher_.getPublishedValue(*index);
   return getValue(address);
+}
+
+void UnitCore::publishEvent(const AutomationEvent& event,
+                            const std::function<void()>& writeToTree) {
+  publishingAddress_ = event.address;
+  publishingValue_ = event.value;
+  writeToTree();
+  publishingValue_ = NAN;
 }
 
 double UnitCore::getAutomationAgeMs(uint64_t address, double nowMs) const {
@@ -122,6 +133,9 @@ void UnitCore::updateGestures(double nowMs) {
   // Some hosts stop rendering an idle track.
   const bool isRendering = nowMs - renderTimeMs_ < kRenderTimeoutMs;
   for (uint32_t index = 0; index < kParameterCount; ++index) {
+    if (const auto value = tracker_.takeDeferredWrite(index, nowMs)) {
+      setHostValue(kParameters[index].address, *value, nowMs);
+    }
     if (isGestureDriven_[index]) {
       const float value = isRendering ? kernel_.getLiveValue(index) : kernel_.getTarget(index);
       publisher_.updateGesture({index, value}, nowMs);
@@ -133,9 +147,7 @@ void UnitCore::updateGestures(double nowMs) {
 
 std::vector<AutomationEvent> UnitCore::takeAutomationEvents(double nowMs) {
   std::vector<AutomationEvent> events = publisher_.takeEvents();
-  for (const AutomationEvent& event : events) {
-    tracker_.recordPublished({*findParameterIndex(event.address), event.value}, nowMs);
-  }
+  for (const AutomationEvent& event : events) tracker_.recordPublished(event, nowMs);
   return events;
 }
 

@@ -1,6 +1,7 @@
 #pragma once
 
 #include <atomic>
+#include <functional>
 #include <optional>
 #include <string>
 #include <vector>
@@ -53,6 +54,9 @@ class UnitCore {
   /// The parameter tree's observer and provider. Under tilt, a host reads the published value.
   void setHostValue(uint64_t address, float value, double nowMs);
   float getHostValue(uint64_t address) const;
+  /// Calls `writeToTree`, during which the tree reports `event` back to `setHostValue`. That report
+  /// is ignored, so that it cannot overwrite automation that has arrived since the event was taken.
+  void publishEvent(const AutomationEvent& event, const std::function<void()>& writeToTree);
   /// Returns infinity if the host has not changed the parameter since the last restore.
   double getAutomationAgeMs(uint64_t address, double nowMs) const;
   /// The latest value of each parameter that the host changed since the previous call.
@@ -69,9 +73,10 @@ class UnitCore {
                        double nowMs);
   void setPanelJson(std::string json, uint32_t restoreCount);
 
-  /// Publishes the smoothed values of tilt. Call it about 60 times a second.
+  /// Applies the host's deferred writes, and publishes the smoothed values of tilt. Call it about
+  /// 60 times a second.
   void updateGestures(double nowMs);
-  /// The caller writes the result to the parameter tree at once, in order.
+  /// The caller passes each to `publishEvent` at once, in order.
   std::vector<AutomationEvent> takeAutomationEvents(double nowMs);
 
   UnitState saveState() const;
@@ -90,6 +95,9 @@ class UnitCore {
   AutomationTracker tracker_;
   /// True while the parameter's latest write came from tilt.
   ParameterArray<std::atomic<bool>> isGestureDriven_{};
+  /// The event that `publishEvent` is writing. The value is NaN outside that call.
+  std::atomic<uint32_t> publishingAddress_ = 0;
+  std::atomic<float> publishingValue_ = NAN;
   std::atomic<bool> isOffline_ = false;
   std::atomic<double> renderTimeMs_ = kNeverMs;
 

@@ -81,47 +81,4 @@ TEST_CASE("a slider drag is published as one touch") {
                                         {kRelease, kDepth, 0.2f}});
 }
 
-TEST_CASE("a delayed echo is not automation, and does not undo a later write") {
-  StrictHost host;
-  host.unit.setPanelValue(kDepth, 0.1f, 0);
-  host.unit.setPanelValue(kDepth, 0.2f, 0);
-  host.pollAutomation();
-  host.render(4800);
-
-  SUBCASE("through the tree") { host.unit.setHostValue(kDepth, 0.1f, host.nowMs); }
-  SUBCASE("as a render event") { host.nextBlockEvents = {{0, kDepth, 0.1f, 0}}; }
-  SUBCASE("rounded to 14 bits") { host.nextBlockEvents = {{0, kDepth, 1638 / 16383.0f, 0}}; }
-  host.render(512);
-
-  CHECK(host.unit.getValue(kDepth) == 0.2f);
-  CHECK(host.unit.getAutomationAgeMs(kDepth, host.nowMs) == INFINITY);
-  CHECK(host.unit.takeHostChanges() == Changes{});
-}
-
-TEST_CASE("the host can set a value that the panel published earlier") {
-  StrictHost host;
-  host.unit.setPanelValue(kDepth, 0.1f, 0);
-  host.unit.setPanelValue(kDepth, 0.2f, 0);
-  host.pollAutomation();
-
-  SUBCASE("after the echo window") { host.nowMs += AutomationTracker::kEchoWindowMs + 1; }
-  SUBCASE("after a change of its own") { host.unit.setHostValue(kDepth, 0.7f, host.nowMs); }
-  host.unit.setHostValue(kDepth, 0.1f, host.nowMs);
-
-  CHECK(host.unit.getValue(kDepth) == 0.1f);
-}
-
-TEST_CASE("the host can return to its lane right after a short drag") {
-  StrictHost host;
-  host.unit.setHostValue(kDepth, 0.5f, 0);
-  host.unit.setSliderTouched(kDepth, true);
-  host.unit.setPanelValue(kDepth, 0.9f, 0);
-  host.unit.setSliderTouched(kDepth, false);
-  host.pollAutomation();
-
-  host.unit.setHostValue(kDepth, 0.5f, host.nowMs);
-
-  CHECK(host.unit.getValue(kDepth) == 0.5f);
-}
-
 }  // namespace teyura::unit

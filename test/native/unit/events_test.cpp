@@ -113,4 +113,15 @@ TEST_CASE_FIXTURE(DryRingModulator, "a block may have an event on every sample")
   CHECK(host.unit.getLiveValue(kMix) > 0.9f);
 }
 
+TEST_CASE("a write that arrives during a block does not cut short a later ramp of that block") {
+  DryRingModulator fixture;
+  StrictHost& host = fixture.host;
+  host.lane = {{1100, kMix, 1, 48000}};
+  host.onTakeEvent = [&] { host.unit.setValue(kMix, 0.1f, 80); };
+
+  host.render(24100);
+
+  CHECK(host.unit.getLiveValue(kMix) == doctest::Approx(0.5).epsilon(0.01));
+}
+
 }  // namespace teyura::unit

@@ -69,12 +69,17 @@ class StrictHost final : public RenderHost {
     return audio;
   }
 
-  /// Publishes as the Audio Unit does, including the parameter tree's immediate echo.
+  /// Publishes as the Audio Unit does.
   std::vector<AutomationEvent> pollAutomation() {
     unit.updateGestures(nowMs);
     const auto published = unit.takeAutomationEvents(nowMs);
-    for (const auto& event : published) unit.setHostValue(event.address, event.value, nowMs);
+    for (const auto& event : published) writeToTree(event);
     return published;
+  }
+
+  /// The parameter tree reports each write back at once.
+  void writeToTree(const AutomationEvent& event) {
+    unit.publishEvent(event, [&] { unit.setHostValue(event.address, event.value, nowMs); });
   }
 
   void writeTilt(uint32_t address, float value, float smoothingMs = 80) {
@@ -96,6 +101,7 @@ class StrictHost final : public RenderHost {
     if (queue.empty()) return std::nullopt;
     const ParameterEvent event = queue.front();
     queue.pop_front();
+    if (onTakeEvent) onTakeEvent();
     return event;
   }
 
@@ -109,6 +115,8 @@ class StrictHost final : public RenderHost {
   /// All are delivered in the next block, whatever their sample times.
   std::deque<ParameterEvent> nextBlockEvents;
   std::function<bool(ChannelPointers&)> pullOverride;
+  /// Stands for another thread that writes in the middle of a block.
+  std::function<void()> onTakeEvent;
 
  private:
   double blockEndTime_ = 0;
