@@ -11,9 +11,11 @@ const LINKED_PACKAGES = [
   'teyura-motion',
 ];
 
-const iosConfigs = LINKED_PACKAGES.map(
-  name => require(`${name}/package.json`).codegenConfig?.ios ?? {},
-);
+function readCodegenConfig(packageName) {
+  return require(`${packageName}/package.json`).codegenConfig;
+}
+
+const iosConfigs = LINKED_PACKAGES.map(name => readCodegenConfig(name)?.ios ?? {});
 const providerSource = readFileSync(
   require.resolve('../../../ios/TeyuraEffect/TeyuraEffectDependencyProvider.mm'),
   'utf8',
@@ -29,11 +31,14 @@ describe("the extension's dependency provider", () => {
     );
   });
 
-  test('lists exactly their modules that need the main queue', () => {
+  test('lists exactly the modules that need the main queue', () => {
+    const [coreLibrary] = readCodegenConfig('react-native').libraries;
+    const coreModules = coreLibrary.ios.modules;
     const [, arrayLiteral] = providerSource.match(/MainQueueSetup \{\s+return @\[([^\]]*)\]/);
 
-    expect(arrayLiteral.match(/\w+/g)).toEqual(
-      iosConfigs.flatMap(config => config.unstableModulesRequiringMainQueueSetup ?? []),
-    );
+    expect(arrayLiteral.match(/\w+/g)).toEqual([
+      ...Object.keys(coreModules).filter(name => coreModules[name].unstableRequiresMainQueueSetup),
+      ...iosConfigs.flatMap(config => config.unstableModulesRequiringMainQueueSetup ?? []),
+    ]);
   });
 });
