@@ -1,28 +1,35 @@
+/** A script that replays a recording sets the rate itself, and no repeat falls between its calls. */
+const REPEAT_DELAY_MS = 100;
+
 export interface SampleTimer {
   start(): void;
   stop(): void;
-  /** Emits a sample synchronously and restarts the interval. Does nothing while stopped. */
+  /** Emits a sample synchronously and defers the next one. Does nothing while stopped. */
   emitNow(): void;
 }
 
 /** Calls `emitSample` at a simulated sensor's rate. */
 export function createSampleTimer(rateHz: number, emitSample: () => void): SampleTimer {
   let timer: ReturnType<typeof setInterval> | undefined;
+  let repeatStartMs = 0;
 
-  function start(): void {
-    clearInterval(timer);
-    timer = setInterval(emitSample, 1000 / rateHz);
+  function repeatSample(): void {
+    if (performance.now() >= repeatStartMs) {
+      emitSample();
+    }
   }
 
   return {
-    start,
+    start() {
+      timer ??= setInterval(repeatSample, 1000 / rateHz);
+    },
     stop() {
       clearInterval(timer);
       timer = undefined;
     },
     emitNow() {
       if (timer !== undefined) {
-        start();
+        repeatStartMs = performance.now() + REPEAT_DELAY_MS;
         emitSample();
       }
     },

@@ -30,15 +30,19 @@ export function connectInputPorts(signal: AudioNode, effect: AudioNode): void {
 }
 
 export function describeHardware(faults: Faults, signal: SignalPlayer): AudioHardware {
-  // A real microphone can feed back through the computer's loudspeakers. It is therefore presented
-  // as the built-in microphone and speaker, which the howl guard covers.
-  const isRealMicrophone = signal.state.getState().kind === 'microphone';
-  const hasInterface = !faults.interfaceUnplugged && !isRealMicrophone;
-  const isSpeaker = faults.builtInSpeaker || isRealMicrophone;
+  const {sampleRate} = signal.node.context;
+  if (signal.state.getState().kind === 'microphone') {
+    // A real microphone can feed back through the computer's loudspeakers. They are presented as a
+    // new built-in output, which engages the howl guard and ends any earlier override of it.
+    return {inputPorts: [MICROPHONE_PORT], output: {id: 'computer', isBuiltIn: true}, sampleRate};
+  }
   return {
-    inputPorts: hasInterface ? [MICROPHONE_PORT, INTERFACE_PORT] : [MICROPHONE_PORT],
-    output: {id: isSpeaker ? 'speaker' : 'headphones', isBuiltIn: isSpeaker},
-    sampleRate: signal.node.context.sampleRate,
+    inputPorts: faults.interfaceUnplugged ? [MICROPHONE_PORT] : [MICROPHONE_PORT, INTERFACE_PORT],
+    output: {
+      id: faults.builtInSpeaker ? 'speaker' : 'headphones',
+      isBuiltIn: faults.builtInSpeaker,
+    },
+    sampleRate,
   };
 }
 

@@ -9,12 +9,16 @@ declare global {
   }
 }
 
-export interface HandDetector {
-  detectHands(video: HTMLVideoElement): Promise<Joint[][]>;
-  close(): Promise<void>;
-}
+export type HandDetector = (video: HTMLVideoElement) => Promise<Joint[][]>;
 
-/** MediaPipe scores whole hands only, so every joint takes the score of its hand. */
+const OPTIONS: Options & {useCpuInference: boolean} = {
+  maxNumHands: 2,
+  modelComplexity: 0,
+  // Without a GPU, the default WebGL inference is emulated and far slower.
+  useCpuInference: true,
+};
+
+/** MediaPipe's only score is its certainty that a hand is left or right, so each joint takes it. */
 function convertResults({multiHandLandmarks, multiHandedness}: Results): Joint[][] {
   return multiHandLandmarks.map((landmarks, handIndex) =>
     landmarks.map(({x, y}) => ({x, y, confidence: multiHandedness[handIndex].score})),
@@ -25,27 +29,17 @@ function locateFile(fileName: string): string {
   return `${MEDIAPIPE_URL_PATH}/${fileName}`;
 }
 
-export async function loadHandDetector(isMirrored: boolean): Promise<HandDetector> {
+export async function loadHandDetector(): Promise<HandDetector> {
   await import(/* @vite-ignore */ locateFile('hands.js'));
   const solution = new window.Hands({locateFile});
-  const options: Options & {useCpuInference: boolean} = {
-    selfieMode: isMirrored,
-    maxNumHands: 2,
-    modelComplexity: 0,
-    // Without a GPU, the default WebGL inference is emulated and about ten times slower.
-    useCpuInference: true,
-  };
   let latestHands: Joint[][] = [];
-  solution.setOptions(options);
+  solution.setOptions(OPTIONS);
   solution.onResults(results => {
     latestHands = convertResults(results);
   });
   await solution.initialize();
-  return {
-    async detectHands(video) {
-      await solution.send({image: video});
-      return latestHands;
-    },
-    close: () => solution.close(),
+  return async video => {
+    await solution.send({image: video});
+    return latestHands;
   };
 }

@@ -1,8 +1,8 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import type {HandObservation} from '@/types/gesture';
+import type {HandObservation, Joint} from '@/types/gesture';
 import type {CameraPosition} from '@/types/settings';
 import {openMediaStream} from '../mediaStream';
-import {loadHandDetector} from './handDetector';
+import {loadHandDetector, type HandDetector} from './handDetector';
 
 export type CameraFrame = Omit<HandObservation, 'timestamp'>;
 
@@ -21,6 +21,10 @@ export interface Webcam {
 
 const FACING_MODES = {front: 'user', back: 'environment'} as const;
 
+function mirrorHand(joints: Joint[]): Joint[] {
+  return joints.map(joint => ({...joint, x: 1 - joint.x}));
+}
+
 function waitForVideoFrame(video: HTMLVideoElement, signal: AbortSignal): Promise<void> {
   return new Promise(resolve => {
     const finishWait = (): void => {
@@ -35,23 +39,25 @@ function waitForVideoFrame(video: HTMLVideoElement, signal: AbortSignal): Promis
 export function createWebcam(onFrame: (frame: CameraFrame) => void): Webcam {
   const state = createStore<WebcamState>(() => ({position: null, stream: null, error: null}));
   let controller = new AbortController();
+  let pendingDetector: Promise<HandDetector> | undefined;
 
   async function trackHands(position: CameraPosition, signal: AbortSignal): Promise<void> {
     const stream = await openMediaStream({video: {facingMode: FACING_MODES[position]}}, signal);
     state.setState({stream});
     const video = document.createElement('video');
+    video.muted = true;
     video.srcObject = stream;
     await video.play();
-    const detector = await loadHandDetector(position === 'front');
+    pendingDetector ??= loadHandDetector();
+    const detectHands = await pendingDetector;
     while (!signal.aborted) {
       const {videoWidth: width, videoHeight: height} = video;
-      const hands = await detector.detectHands(video);
+      const hands = await detectHands(video);
       if (!signal.aborted) {
-        onFrame({width, height, hands});
+        onFrame({width, height, hands: position === 'front' ? hands.map(mirrorHand) : hands});
         await waitForVideoFrame(video, signal);
       }
     }
-    await detector.close();
   }
 
   function setPosition(position: CameraPosition | null): void {

@@ -19,4 +19,10 @@ export const test = baseTest.extend<{rig: RigDriver; failOnBrowserError: void}>(
   rig: ({page}, provide) => provide(new RigDriver(page)),
 });
 
+/** Chromium then grants the page a simulated microphone and camera. */
+export const FAKE_MEDIA_ARGUMENTS = [
+  '--use-fake-ui-for-media-stream',
+  '--use-fake-device-for-media-stream',
+];
+
 export {expect};
