@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import type {ParamKey} from '@/types/effects';
 import {useLevels} from './useLevels';
-import {useSoundStore} from './useStores';
+import {useCoreStores} from './useStores';
 
 /**
  * The smoothed value that is heard, or the value that the engine was last given while it is idle.
@@ -9,7 +9,7 @@ import {useSoundStore} from './useStores';
  * component whose React key is `key`.
  */
 export function useLiveValue(key: ParamKey): number {
-  const getLiveValue = useSoundStore(state => state.getLiveValue);
+  const {getLiveValue} = useCoreStores().sound.getState();
   const [value, setValue] = useState(() => getLiveValue(key));
   useLevels(levels => setValue(levels ? levels.values[key] : getLiveValue(key)));
   return value;

@@ -1,8 +1,9 @@
-import {memo, type ReactElement} from 'react';
-import {useAnimatedProps, type SharedValue} from 'react-native-reanimated';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import Animated, {useAnimatedStyle, type SharedValue} from 'react-native-reanimated';
 import Svg, {Rect} from 'react-native-svg';
-import {useColors} from '@/theme/useColors';
-import {AnimatedRect} from './animatedShapes';
+import {RADIUS} from '@/theme/metrics';
+import {createThemedStyles} from '@/theme/useColors';
 
 interface ReadoutBarProps {
   /** 0 to 1. */
@@ -12,19 +13,24 @@ interface ReadoutBarProps {
   color: string;
 }
 
-export const ReadoutBar = memo(function Bar({
-  position,
-  width,
-  height,
-  color,
-}: ReadoutBarProps): ReactElement {
-  const colors = useColors();
+/** The fill is drawn once and slides in from the left, because iOS redraws SVG on the CPU. */
+export function ReadoutBar({position, width, height, color}: ReadoutBarProps): ReactElement {
+  const styles = useStyles();
   // At position 0 a dot remains, so that the bar never looks switched off.
-  const fillProps = useAnimatedProps(() => ({width: height + position.get() * (width - height)}));
+  const fillPosition = useAnimatedStyle(() => ({
+    transform: [{translateX: (position.get() - 1) * (width - height)}],
+  }));
   return (
-    <Svg width={width} height={height} aria-hidden>
-      <Rect width={width} height={height} rx={height / 2} fill={colors.border} />
-      <AnimatedRect animatedProps={fillProps} height={height} rx={height / 2} fill={color} />
-    </Svg>
+    <View aria-hidden style={[styles.track, {width, height}]}>
+      <Animated.View style={fillPosition}>
+        <Svg width={width} height={height}>
+          <Rect width={width} height={height} rx={height / 2} fill={color} />
+        </Svg>
+      </Animated.View>
+    </View>
   );
-});
+}
+
+const useStyles = createThemedStyles(colors => ({
+  track: {overflow: 'hidden', borderRadius: RADIUS.pill, backgroundColor: colors.border},
+}));

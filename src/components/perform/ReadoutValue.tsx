@@ -1,11 +1,11 @@
-import {useEffect, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {Easing, useSharedValue, withTiming} from 'react-native-reanimated';
+import {useLayoutEffect, type ReactElement} from 'react';
+import {StyleSheet, View, type StyleProp, type TextStyle} from 'react-native';
+import {useSharedValue, type SharedValue} from 'react-native-reanimated';
 import {Text} from '@/components/ui/Text';
 import {useAccentColor} from '@/hooks/useAccentColor';
 import {useLiveValue} from '@/hooks/useLiveValue';
 import type {Size} from '@/hooks/useMeasuredSize';
-import {useParameterText} from '@/i18n/useParameterText';
+import {useParameterText, type ParameterText} from '@/i18n/useParameterText';
 import {getValuePosition, type ValueRange} from '@/services/audio/parameterScale';
 import {clamp} from '@/services/math';
 import {SPACING} from '@/theme/metrics';
@@ -16,8 +16,6 @@ import {ReadoutBar} from './ReadoutBar';
 const MAX_TEXT_WIDTH_EM = 3.05;
 const LINE_HEIGHT_EM = 1.15;
 const UNIT_SIZE_EM = 0.32;
-/** Bridges the interval between two of the engine's reports. */
-const BAR_TRANSITION = {duration: 40, easing: Easing.linear};
 
 interface ReadoutValueProps {
   param: ParamDefinition;
@@ -27,14 +25,35 @@ interface ReadoutValueProps {
   testID: string;
 }
 
+interface LiveNumberProps extends Omit<ReadoutValueProps, 'size'> {
+  formatValue: ParameterText['formatValue'];
+  barPosition: SharedValue<number>;
+  style: StyleProp<TextStyle>;
+}
+
+/** The only part of a readout that renders while a gesture plays. It also moves the bar. */
+function LiveNumber({
+  param,
+  range,
+  formatValue,
+  barPosition,
+  ...textProps
+}: LiveNumberProps): ReactElement {
+  const value = useLiveValue(param.key);
+  const position = getValuePosition(param, value, range);
+  useLayoutEffect(() => barPosition.set(position), [barPosition, position]);
+  return (
+    <Text allowFontScaling={false} {...textProps}>
+      {formatValue(param, value)}
+    </Text>
+  );
+}
+
 /** The live number and its bar, as large as `size` allows. */
 export function ReadoutValue({param, range, size, testID}: ReadoutValueProps): ReactElement {
   const {formatValue, getUnit} = useParameterText();
   const color = useAccentColor();
-  const value = useLiveValue(param.key);
-  const position = getValuePosition(param, value, range);
-  const barPosition = useSharedValue(position);
-  useEffect(() => barPosition.set(withTiming(position, BAR_TRANSITION)), [barPosition, position]);
+  const barPosition = useSharedValue(0);
 
   const barHeight = Math.round(clamp(size.height / 7, 10, 20));
   const textHeight = size.height - barHeight;
@@ -56,9 +75,14 @@ export function ReadoutValue({param, range, size, testID}: ReadoutValueProps): R
     <View style={StyleSheet.absoluteFill}>
       <View style={styles.textBox}>
         <View style={styles.line}>
-          <Text allowFontScaling={false} testID={testID} style={[styles.number, numberStyle]}>
-            {formatValue(param, value)}
-          </Text>
+          <LiveNumber
+            param={param}
+            range={range}
+            formatValue={formatValue}
+            barPosition={barPosition}
+            testID={testID}
+            style={[styles.number, numberStyle]}
+          />
           <Text variant="label" color="textSecondary" allowFontScaling={false} style={unitStyle}>
             {getUnit(param)}
           </Text>

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useAnimatedProps, useSharedValue} from 'react-native-reanimated';
+import Animated, {useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
 import Svg, {Circle, Path, Rect} from 'react-native-svg';
 import {TILT_RANGE_DEG} from '@/config/limits';
 import {useAccentColor} from '@/hooks/useAccentColor';
@@ -10,7 +10,6 @@ import {useSettingsStore, useSoundStore, useTiltStore} from '@/hooks/useStores';
 import {useVisibleSubscription} from '@/hooks/useVisibleSubscription';
 import {clamp} from '@/services/math';
 import {useColors} from '@/theme/useColors';
-import {AnimatedCircle} from './animatedShapes';
 import {StageNotice} from './StageNotice';
 
 const RING_ANGLES_DEG = [15, 30, TILT_RANGE_DEG];
@@ -32,49 +31,59 @@ function TiltField({side}: {side: number}): ReactElement {
   );
 
   const center = side / 2;
-  const bubbleRadius = clamp(side / 14, 6, 24);
+  const bubbleRadius = Math.round(clamp(side / 14, 6, 24));
   const travel = center - bubbleRadius - 2;
-  const bubbleProps = useAnimatedProps(() => ({
-    cx: center + deflection.get().x * travel,
-    cy: center + deflection.get().y * travel,
+  const bubbleOrigin = center - bubbleRadius;
+  // The bubble is a view of its own, so that moving it redraws nothing.
+  const bubblePosition = useAnimatedStyle(() => ({
+    transform: [
+      {translateX: bubbleOrigin + deflection.get().x * travel},
+      {translateY: bubbleOrigin + deflection.get().y * travel},
+    ],
   }));
   const axesPath = `M${center} 1V${side - 1}M1 ${center}H${side - 1}`;
 
   return (
-    <Svg width={side} height={side} style={styles.field}>
-      <Rect
-        x={0.5}
-        y={0.5}
-        width={side - 1}
-        height={side - 1}
-        rx={bubbleRadius}
-        fill={colors.background}
-        stroke={colors.border}
-      />
-      <Path
-        d={axesPath}
-        stroke={colors.control}
-        strokeWidth={2 * getDeflection(deadZoneDeg) * travel}
-      />
-      <Path d={axesPath} stroke={colors.outline} strokeWidth={0.5} />
-      {RING_ANGLES_DEG.map(angleDeg => (
-        <Circle
-          key={angleDeg}
-          cx={center}
-          cy={center}
-          r={getDeflection(angleDeg) * travel}
-          fill="none"
-          stroke={colors.outline}
-          strokeWidth={angleDeg === TILT_RANGE_DEG ? 1.5 : 0.5}
+    <View style={styles.field}>
+      <Svg width={side} height={side}>
+        <Rect
+          x={0.5}
+          y={0.5}
+          width={side - 1}
+          height={side - 1}
+          rx={bubbleRadius}
+          fill={colors.background}
+          stroke={colors.border}
         />
-      ))}
-      <AnimatedCircle
-        animatedProps={bubbleProps}
-        r={bubbleRadius}
-        fill={isHeld ? colors.outline : accentColor}
-        testID="tilt-bubble"
-      />
-    </Svg>
+        <Path
+          d={axesPath}
+          stroke={colors.control}
+          strokeWidth={2 * getDeflection(deadZoneDeg) * travel}
+        />
+        <Path d={axesPath} stroke={colors.outline} strokeWidth={0.5} />
+        {RING_ANGLES_DEG.map(angleDeg => (
+          <Circle
+            key={angleDeg}
+            cx={center}
+            cy={center}
+            r={getDeflection(angleDeg) * travel}
+            fill="none"
+            stroke={colors.outline}
+            strokeWidth={angleDeg === TILT_RANGE_DEG ? 1.5 : 0.5}
+          />
+        ))}
+      </Svg>
+      <Animated.View testID="tilt-bubble" style={[styles.bubble, bubblePosition]}>
+        <Svg width={2 * bubbleRadius} height={2 * bubbleRadius}>
+          <Circle
+            cx={bubbleRadius}
+            cy={bubbleRadius}
+            r={bubbleRadius}
+            fill={isHeld ? colors.outline : accentColor}
+          />
+        </Svg>
+      </Animated.View>
+    </View>
   );
 }
 
@@ -104,4 +113,5 @@ const styles = StyleSheet.create({
   container: {flex: 1},
   frame: {flex: 1, alignItems: 'center', justifyContent: 'center'},
   field: {position: 'absolute'},
+  bubble: {position: 'absolute', top: 0, left: 0},
 });
