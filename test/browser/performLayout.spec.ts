@@ -1,6 +1,6 @@
 import {expect, test} from './support/fixtures';
 
-/** Each frame has a different arrangement from the one before it, and the first from `phone`. */
+/** Starting from an upright phone, each frame has another arrangement than the one before it. */
 const FRAME_NAMES = ['phoneLandscape', 'smallPhone', 'tablet', 'phone', 'tabletLandscape'];
 
 /** Resolves once the new arrangement has replaced the previous one. */

@@ -4,7 +4,7 @@ import {Button} from '@/components/ui/Button';
 import {Icon, type IconName} from '@/components/ui/Icon';
 import {Text} from '@/components/ui/Text';
 import {useMeasuredSize} from '@/hooks/useMeasuredSize';
-import {SPACING} from '@/theme/metrics';
+import {COMPACT_FONT_SCALE, SPACING} from '@/theme/metrics';
 
 /** The picture gets the height that the text and the button leave. */
 const TEXT_HEIGHT = 104;
@@ -43,10 +43,14 @@ export function StageMessage({
             <Picture maxHeight={pictureHeight} />
           ))}
         <View accessible style={styles.texts}>
-          <Text variant="label" style={styles.text}>
+          <Text maxFontSizeMultiplier={COMPACT_FONT_SCALE} variant="label" style={styles.text}>
             {title}
           </Text>
-          <Text variant="caption" color="textSecondary" style={styles.text}>
+          <Text
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            variant="caption"
+            color="textSecondary"
+            style={styles.text}>
             {hint}
           </Text>
         </View>

@@ -8,6 +8,9 @@ import {Button} from './Button';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 
+/** A banner does not scroll away, so it must leave room for the screen below it. */
+const MAX_BANNER_FONT_SCALE = 1.4;
+
 export type BannerTone = 'info' | 'warning' | 'danger';
 
 interface BannerProps {
@@ -38,10 +41,14 @@ export function Banner({
     <View role="alert" testID={testID} style={[styles.banner, styles[tone]]}>
       <Icon name={icon} size={18} color={color} />
       <View accessible style={styles.texts}>
-        <Text variant="captionStrong" color={color}>
+        <Text maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE} variant="captionStrong" color={color}>
           {title}
         </Text>
-        {message !== undefined && <Text style={styles.message}>{message}</Text>}
+        {message !== undefined && (
+          <Text maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE} style={styles.message}>
+            {message}
+          </Text>
+        )}
       </View>
       <View style={styles.buttons}>
         {action && (

@@ -20,7 +20,7 @@ export const common = {
   storageFault: {
     writeFailed: {
       title: 'Changes could not be saved',
-      message: 'They stay until Teyura closes. Free up some space.',
+      message: 'Free up space to keep them.',
       action: 'Try again',
     },
     unreadable: {
