@@ -10,7 +10,7 @@ export const midi: typeof english = {
     transports: {usb: 'USB', bluetooth: 'Bluetooth'},
     connected: '接続済み',
     notConnected: '未接続',
-    networkHint: 'LAN上のパソコンから受信',
+    networkHint: 'パソコンなどから受信',
     empty: 'MIDI機器が接続されていません',
     emptyHint: 'USBでつなぐか、下からペアリングします。',
     pair: 'Bluetooth MIDIをペアリング',
