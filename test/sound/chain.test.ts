@@ -21,7 +21,12 @@ function hasSameBits(actual, expected) {
 describe('the bypass switch', () => {
   test('is bit-exact under the ceiling', () => {
     const input = concatenateSignals(createNoise(0.96, 0.1), Float32Array.of(0.966, -0, 1e-42));
-    expect(hasSameBits(renderMono(createEngine('flanger', {bypass: 1}), input), input)).toBe(true);
+    expect(
+      hasSameBits(
+        renderMono(createEngine('flanger', {bypass: 1}), input, {blockSizes: [1]}),
+        input,
+      ),
+    ).toBe(true);
   });
 
   test('keeps the limiter', () => {

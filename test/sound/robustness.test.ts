@@ -95,6 +95,10 @@ describe.each(EFFECT_TYPES)('%s', effect => {
     },
   );
 
+  test('treats subnormal input as silence', () => {
+    expect(measurePeak(renderMono(createEngine(effect), createNoise(1e-39, 0.05)))).toBe(0);
+  });
+
   test('keeps its channels apart', () => {
     const [left, right] = renderChannels(createEngine(effect), [
       new Float32Array(noise.length),

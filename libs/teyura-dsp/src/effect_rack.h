@@ -35,13 +35,13 @@ class EffectRack {
     branches_.fadeTo(branch);
   }
 
-  void process(AudioBlock& block, const SmootherBank& parameters) {
+  [[gnu::always_inline]] void process(AudioBlock& block, const SmootherBank& parameters) {
     branches_.process(block, [&](uint32_t branch, AudioBlock& branchBlock) {
       processEffect(branch, branchBlock, parameters);
     });
   }
 
-  void finishSegment(size_t frameCount) {
+  [[gnu::always_inline]] void finishSegment(size_t frameCount) {
     if (isAudible(EffectType::kTremolo)) tremolo_.finishSegment(frameCount);
     if (isAudible(EffectType::kPhaser)) phaser_.finishSegment(frameCount);
     if (isAudible(EffectType::kAutowah)) autoWah_.finishSegment(frameCount);
@@ -49,6 +49,7 @@ class EffectRack {
   }
 
   bool isFading() const { return branches_.isFading(); }
+  bool isDryAudible() const { return branches_.isAudible(kDryBranch); }
 
   ParameterMask getAudibleParameters() const {
     return selectParameters(

@@ -5,7 +5,8 @@
 namespace teyura::dsp {
 
 /// Cuts the host's blocks into segments, and applies parameter events between segments. teyura.h
-/// says which thread may call what.
+/// says which thread may call what. The inlining attributes keep rare work out of the path that
+/// every block takes; `npm run bench` shows their effect in its automation row.
 class Engine {
  public:
   explicit Engine(double sampleRate) : smoothers_(sampleRate), chain_(sampleRate) {}
@@ -46,18 +47,24 @@ class Engine {
     applySetValues();
     applyMuteRequest();
     for (size_t frame = 0; frame < frameCount;) {
-      const size_t count =
-          std::min(frameCount - frame, smoothers_.getMaxSegmentFrames() - segmentOffset_);
-      chain_.process(input + frame, output + frame, {segmentOffset_, count}, smoothers_);
-      segmentOffset_ += count;
-      frame += count;
-      if (segmentOffset_ == smoothers_.getMaxSegmentFrames()) finishSegment();
+      frame += processWithinSegment(input + frame, output + frame, frameCount - frame);
     }
     if (segmentOffset_ > 0) smoothers_.publishLiveValues(segmentOffset_);
     hasRendered_ = true;
   }
 
  private:
+  /// Returns how many frames fitted. Inlined into the loop, its set-up would slow short blocks.
+  [[gnu::noinline]] size_t processWithinSegment(InputChannels input, OutputChannels output,
+                                                size_t maxFrames) {
+    const size_t frameCount =
+        std::min(maxFrames, smoothers_.getMaxSegmentFrames() - segmentOffset_);
+    chain_.process(input, output, {segmentOffset_, frameCount}, smoothers_);
+    segmentOffset_ += frameCount;
+    if (segmentOffset_ == smoothers_.getMaxSegmentFrames()) finishSegment();
+    return frameCount;
+  }
+
   void applySetValues() {
     if (!isInitialized_) reset();
     if (mailbox_.hasChanges()) applyChanges(mailbox_.takeChanges());
@@ -87,12 +94,14 @@ class Engine {
     isMuted_ = isMuted;
   }
 
-  /// An event ends the current segment early.
+  /// Every event starts a segment.
   void startSegment() {
-    if (segmentOffset_ > 0) finishSegment();
+    if (segmentOffset_ > 0) finishSegmentEarly();
   }
 
-  void finishSegment() {
+  [[gnu::noinline]] void finishSegmentEarly() { finishSegment(); }
+
+  [[gnu::always_inline]] void finishSegment() {
     const bool wasFading = chain_.getRack().isFading();
     smoothers_.finishSegment(segmentOffset_);
     chain_.finishSegment(segmentOffset_);

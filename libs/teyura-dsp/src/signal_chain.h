@@ -50,6 +50,7 @@ class SignalChain {
     inputMeter_.recordPeak(inputPeak);
     if (!muteAmount_.isSettledAt(0.0f)) applyMute();
 
+    if (inputPeak < kTinyLevel && inputPeak > 0.0f && !rack_.isDryAudible()) flushTinySamples();
     rack_.process(block_, parameters);
 
     // Writing measures the peak at no extra cost, so the block is written first, and again only if
@@ -64,7 +65,7 @@ class SignalChain {
     outputMeter_.recordPeak(outputPeak);
   }
 
-  void finishSegment(size_t frameCount) {
+  [[gnu::always_inline]] void finishSegment(size_t frameCount) {
     muteAmount_.finishSegment(frameCount);
     rack_.finishSegment(frameCount);
     limiter_.finishSegment(frameCount);
@@ -93,6 +94,8 @@ class SignalChain {
   [[gnu::noinline]] void silenceNonFiniteSamples() {
     mapSamples([](Float4 x) { return abs(x) <= std::numeric_limits<float>::max() ? x : Float4{}; });
   }
+
+  [[gnu::noinline]] void flushTinySamples() { mapSamples(flushTiny); }
 
   [[gnu::noinline]] void applyInputGain(const Curve& gainDb) {
     mapSamples([](Float4 x) { return clamp(x, -kMaxInputLevel, kMaxInputLevel); });

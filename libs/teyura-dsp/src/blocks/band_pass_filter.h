@@ -5,9 +5,9 @@
 
 namespace teyura::dsp {
 
-/// The band-pass output of a trapezoidal state-variable filter (Simper, "Linear Trapezoidal
-/// Integrated SVF", 2013), in state-space form. Its state matrix never amplifies, nor does any
-/// interpolation between two such matrices, so it is stable under any sweep.
+/// The band-pass output of a state-variable filter with trapezoidal integrators, in state-space
+/// form. Its state matrix never amplifies, nor does any interpolation between two such matrices, so
+/// it is stable under any sweep.
 class BandPassFilter {
  public:
   /// The coefficients of four ticks.

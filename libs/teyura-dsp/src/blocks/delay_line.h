@@ -4,6 +4,7 @@
 #include <array>
 
 #include "../core/audio_block.h"
+#include "lagrange_weights.h"
 
 namespace teyura::dsp {
 
@@ -19,8 +20,7 @@ struct DelayTimes {
   SignalBuffer fractions;
 };
 
-/// A stereo delay with six-point Lagrange interpolation (Laakso et al., "Splitting the Unit Delay",
-/// 1996). The interpolator's gain never exceeds 1, so it is safe inside a feedback loop.
+/// A stereo delay with a fractional, time-varying length.
 class DelayLine {
  public:
   /// Four frames are read before they are written, and the newest tap is two frames ahead.
@@ -29,17 +29,18 @@ class DelayLine {
   /// The write position for one frame range. `frame` counts from the start of the range.
   class Cursor {
    public:
-    explicit Cursor(float* samples) : samples_(samples) {}
+    Cursor(float* samples, const DelayTimes& delays)
+        : samples_(samples),
+          delays_(delays),
+          weights_(computeLagrangeWeights(delays.fractions.load(0))) {}
 
-    Stereo4 read(size_t frame, const DelayTimes& delays) const {
-      const int32_t* wholeFrames = delays.wholeFrames + frame;
-      const Weights weights = computeWeights(delays.fractions.load(frame));
-      const float* origin = samples_ + kChannelCount * frame;
-      const Float4 first = addHalves(sumTaps<0>(origin, wholeFrames, weights),
-                                     sumTaps<1>(origin, wholeFrames, weights));
-      const Float4 second = addHalves(sumTaps<2>(origin, wholeFrames, weights),
-                                      sumTaps<3>(origin, wholeFrames, weights));
-      return {shuffle<0, 2, 4, 6>(first, second), shuffle<1, 3, 5, 7>(first, second)};
+    /// Call for each vector of frames in order.
+    Stereo4 read(size_t frame) {
+      const Float4 first = addHalves(sumTaps<0>(frame), sumTaps<1>(frame));
+      const Float4 second = addHalves(sumTaps<2>(frame), sumTaps<3>(frame));
+      // Computed one call ahead, so that the taps never wait for them.
+      weights_ = computeLagrangeWeights(delays_.fractions.load(frame + kLaneCount));
+      return {shuffle<0, 1, 4, 5>(first, second), shuffle<2, 3, 6, 7>(first, second)};
     }
 
     void write(size_t frame, Stereo4 frames) const {
@@ -49,12 +50,31 @@ class DelayLine {
     }
 
    private:
+    /// Returns two partial sums of one frame: left, right, left, right.
+    template <int Lane>
+    Float4 sumTaps(size_t frame) const {
+      const ptrdiff_t offsetFrames = Lane - 3 - ptrdiff_t{delays_.wholeFrames[frame + Lane]};
+      const float* oldestTap = samples_ + kChannelCount * frame + kChannelCount * offsetFrames;
+      const auto weighPair = [&](size_t tap) {
+        return loadVector(oldestTap + kChannelCount * tap) *
+               shuffle<Lane, Lane, Lane + 4, Lane + 4>(weights_[tap], weights_[tap + 1]);
+      };
+      return weighPair(0) + weighPair(2) + weighPair(4);
+    }
+
+    /// Completes two frames: left, left, right, right.
+    static Float4 addHalves(Float4 a, Float4 b) {
+      return shuffle<0, 4, 1, 5>(a, b) + shuffle<2, 6, 3, 7>(a, b);
+    }
+
     float* samples_;
+    const DelayTimes& delays_;
+    LagrangeWeights weights_;
   };
 
   /// `maxDelayFrames` is between 64 and 4096.
   explicit DelayLine(float maxDelayFrames)
-      : historySize_(kChannelCount * (static_cast<size_t>(maxDelayFrames) / 8 * 8 + 16)),
+      : historySize_(computeHistorySize(maxDelayFrames)),
         usedSize_(std::min(8 * historySize_, kCapacity)) {}
 
   void reset() {
@@ -63,9 +83,9 @@ class DelayLine {
   }
 
   /// The buffer is linear, so that no tap wraps. When it is full the history moves to its start.
-  Cursor appendFrames(size_t frameCount) {
+  Cursor appendFrames(size_t frameCount, const DelayTimes& delays) {
     if (writeIndex_ + kChannelCount * (frameCount + kLaneCount) > usedSize_) moveHistoryToStart();
-    const Cursor cursor(samples_.data() + writeIndex_);
+    const Cursor cursor(samples_.data() + writeIndex_, delays);
     writeIndex_ += kChannelCount * frameCount;
     return cursor;
   }
@@ -74,33 +94,9 @@ class DelayLine {
   static constexpr int kChannelCount = 2;
   static constexpr size_t kCapacity = kChannelCount * 8192;
 
-  /// Oldest tap first: 3 frames more than the whole delay, down to 2 frames less.
-  using Weights = std::array<Float4, 6>;
-
-  /// Taps at equal distances from the centre share all but one factor.
-  static Weights computeWeights(Float4 fraction) {
-    const Float4 complement = 1.0f - fraction;
-    const Float4 product = fraction * complement;
-    const Float4 inner = (product + 2.0f) * (product + 6.0f) * (1.0f / 12.0f);
-    const Float4 middle = (product * (-1.0f / 24.0f)) * (product + 6.0f);
-    const Float4 outer = (product * (1.0f / 120.0f)) * (product + 2.0f);
-    return {outer * (fraction + 2.0f), middle * (fraction + 1.0f),   inner * fraction,
-            inner * complement,        middle * (complement + 1.0f), outer * (complement + 2.0f)};
-  }
-
-  /// Returns two partial sums of one frame: left, right, left, right.
-  template <int Lane>
-  static Float4 sumTaps(const float* origin, const int32_t* wholeFrames, const Weights& weights) {
-    const float* oldestTap = origin + kChannelCount * (Lane - 3 - ptrdiff_t{wholeFrames[Lane]});
-    const auto weighPair = [&](size_t tap) {
-      return loadVector(oldestTap + kChannelCount * tap) *
-             shuffle<Lane, Lane, Lane + 4, Lane + 4>(weights[tap], weights[tap + 1]);
-    };
-    return weighPair(0) + weighPair(2) + weighPair(4);
-  }
-
-  static Float4 addHalves(Float4 a, Float4 b) {
-    return shuffle<0, 1, 6, 7>(a, b) + shuffle<2, 3, 4, 5>(a, b);
+  /// Covers the longest delay and its three older taps, in whole vectors.
+  static size_t computeHistorySize(float maxDelayFrames) {
+    return kChannelCount * kLaneCount * (static_cast<size_t>(maxDelayFrames) / kLaneCount + 2);
   }
 
   /// Flushing here costs less than on every write, and comes often enough to end a decaying tail.

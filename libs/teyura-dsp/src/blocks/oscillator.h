@@ -15,7 +15,7 @@ class Oscillator {
   explicit Oscillator(double sampleRate)
       : coarseStepPerHz_(static_cast<float>(0x1p32 / (1 << kHeadroomBits) / sampleRate)) {}
 
-  void reset() { endPhase_ = kQuarterCycle; }
+  void reset() { endPhase_ = Uint4{} + kQuarterCycle; }
 
   /// Returns one value a frame.
   const SignalBuffer& renderFrames(const FrameRange& range, const Curve& frequencyHz) {
@@ -39,6 +39,11 @@ class Oscillator {
     return Uint4(truncateToInt(coarsePhase)) << kHeadroomBits;
   }
 
+  static Float4 foldIntoTriangle(Uint4 phases) {
+    const Uint4 distanceFromZero = Int4(phases) < 0 ? -phases : phases;
+    return convertToFloat(Int4(distanceFromZero - kQuarterCycle)) / float{kQuarterCycle};
+  }
+
   template <auto Load, uint32_t Stride>
   [[gnu::always_inline]] const SignalBuffer& render(const FrameRange range, size_t firstFrame,
                                                     const Curve coarseStep) {
@@ -51,17 +56,19 @@ class Oscillator {
     Uint4 steadyPhases = segmentPhase_ + step * (startOffset + Stride * Uint4{0, 1, 2, 3});
     for (size_t frame = firstFrame; frame < range.frameCount; frame += kLaneCount * Stride) {
       const Uint4 phases = steadyPhases + convertToPhase(coarseStep.loadDeviationSum<Load>(frame));
-      triangle_.store(frame, abs(convertToFloat(Int4(phases))) / float{kQuarterCycle} - 1.0f);
+      triangle_.store(frame, foldIntoTriangle(phases));
       steadyPhases += step * Stride * kLaneCount;
     }
     const Float4 endDeviation = coarseStep.loadDeviationSum<loadVector>(range.frameCount);
-    endPhase_ = (segmentPhase_ + step * endOffset + convertToPhase(endDeviation))[0];
+    endPhase_ =
+        segmentPhase_ + step * endOffset + shuffle<0, 0, 0, 0>(convertToPhase(endDeviation));
     return triangle_;
   }
 
   float coarseStepPerHz_;
-  uint32_t segmentPhase_ = kQuarterCycle;
-  uint32_t endPhase_ = kQuarterCycle;
+  // The same in every lane. Loading a vector from a scalar that was just stored stalls the CPU.
+  Uint4 segmentPhase_{};
+  Uint4 endPhase_{};
   SignalBuffer triangle_;
 };
 

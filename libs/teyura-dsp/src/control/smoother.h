@@ -12,6 +12,10 @@ namespace teyura::dsp {
 /// A new movement starts only at the start of a segment.
 class Smoother {
  public:
+  Smoother() = default;
+  Smoother(const Smoother&) = delete;
+  Smoother& operator=(const Smoother&) = delete;
+
   void jumpTo(float target) {
     target_ = base_ = broadcast(target);
     drive_ = lag_ = Float4{};
@@ -23,20 +27,23 @@ class Smoother {
     if (!isStep) glide_.setTimeConstant(timeConstantMs, declick);
     target_ = broadcast(target);
     drive_ = isStep ? Float4{} : getDeclickInput() - target_;
+    driveResponse_ = &glide_.declicked;
     rampFrames_ = 0;
     setBase(target_);
   }
 
   /// `durationFrames` is at least 1.
-  void rampTo(float target, uint32_t durationFrames) {
+  void rampTo(float target, uint32_t durationFrames, const DeclickResponse& declick) {
     setBase(getDeclickInput());
     target_ = broadcast(target);
     drive_ = (target_ - base_) * (1.0f / static_cast<float>(durationFrames));
+    driveResponse_ = &declick.ramp;
     rampFrames_ = durationFrames;
   }
 
   Curve getCurve(size_t segmentOffset, const DeclickResponse& declick) const {
-    return {base_, drive_, lag_, &getDriveResponse(declick), &declick.decay, segmentOffset};
+    return {base_, drive_, lag_, driveResponse_->getView(segmentOffset),
+            declick.decay.getView(segmentOffset)};
   }
 
   /// The end of a ramp is an event, so it ends the segment.
@@ -50,8 +57,7 @@ class Smoother {
   float getSegmentStartValue() const { return (base_ + lag_)[0]; }
 
   void finishSegment(size_t frameCount, const DeclickResponse& declick) {
-    lag_ = drive_ * getDriveResponse(declick).values[frameCount] +
-           lag_ * declick.decay.values[frameCount];
+    lag_ = drive_ * driveResponse_->values[frameCount] + lag_ * declick.decay.values[frameCount];
     if (isRamping()) {
       rampFrames_ -= static_cast<uint32_t>(frameCount);
       if (isRamping()) return setBase(target_ - drive_ * static_cast<float>(rampFrames_));
@@ -68,10 +74,6 @@ class Smoother {
   bool isRamping() const { return rampFrames_ > 0; }
   Float4 getDeclickInput() const { return isRamping() ? base_ : base_ + drive_; }
 
-  const ResponseTable& getDriveResponse(const DeclickResponse& declick) const {
-    return isRamping() ? declick.ramp : glide_.declicked;
-  }
-
   void setBase(Float4 base) {
     lag_ += base_ - base;
     base_ = base;
@@ -87,6 +89,7 @@ class Smoother {
   Float4 lag_{};
   uint32_t rampFrames_ = 0;
   GlideResponse glide_;
+  const ResponseTable* driveResponse_ = &glide_.declicked;
 };
 
 }  // namespace teyura::dsp

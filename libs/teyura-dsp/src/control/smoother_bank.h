@@ -35,7 +35,7 @@ class SmootherBank {
 
   void rampTo(uint32_t index, float target, uint32_t durationFrames) {
     if (durationFrames == 0 || !isAudible(index)) return glideTo(index, target, 0.0f);
-    smoothers_[index].rampTo(target, durationFrames);
+    smoothers_[index].rampTo(target, durationFrames, declick_);
     movingMask_ |= 1u << index;
     maxSegmentFrames_ = std::min<size_t>(maxSegmentFrames_, durationFrames);
   }

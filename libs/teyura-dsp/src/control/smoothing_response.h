@@ -8,6 +8,13 @@ namespace teyura::dsp {
 
 /// A filter's response over one segment. Index n holds the response after n frames.
 struct ResponseTable {
+  struct View {
+    const float* values;
+    const float* sums;
+  };
+
+  View getView(size_t firstIndex) const { return {values + firstIndex, sums + firstIndex}; }
+
   template <typename StepFunction>
   void fill(double initialValue, StepFunction computeNextValue) {
     double value = initialValue;

@@ -14,7 +14,6 @@ inline Stereo4 operator+(Stereo4 a, Stereo4 b) { return {a.left + b.left, a.righ
 inline Stereo4 operator-(Stereo4 a, Stereo4 b) { return {a.left - b.left, a.right - b.right}; }
 inline Stereo4 operator*(Stereo4 a, Float4 gain) { return {a.left * gain, a.right * gain}; }
 inline Stereo4 lerp(Stereo4 from, Stereo4 to, Float4 amount) { return from + (to - from) * amount; }
-inline Stereo4 flushTiny(Stereo4 x) { return {flushTiny(x.left), flushTiny(x.right)}; }
 
 /// The magnitude of the louder channel in each frame.
 inline Float4 rectify(Stereo4 x) { return maxMagnitude(abs(x.left), abs(x.right)); }

@@ -16,17 +16,25 @@ using InputChannels = ChannelPair<const float>;
 using OutputChannels = ChannelPair<float>;
 
 /// Returns the peak magnitude, which is not finite if any sample is not. Touches exactly
-/// `frameCount` frames, because a host's buffers have no padding.
+/// `frameCount` frames, because a host's buffers have no padding. The compiler's own unrolling is
+/// off, because its set-up outweighs a short block.
 inline float copyAndMeasurePeak(InputChannels from, OutputChannels to, size_t frameCount) {
   Float4 peak{};
   size_t frame = 0;
-#pragma GCC unroll 4
-  for (; frame < frameCount - frameCount % kLaneCount; frame += kLaneCount) {
-    const Stereo4 frames{loadVector(from.left + frame), loadVector(from.right + frame)};
-    storeVector(to.left + frame, frames.left);
-    storeVector(to.right + frame, frames.right);
-    peak = maxMagnitude(peak, rectify(frames));
-  }
+  const auto copyInGroups = [&](size_t vectorCount) {
+#pragma GCC unroll 1
+    while (frame + vectorCount * kLaneCount <= frameCount) {
+      for (size_t vector = 0; vector < vectorCount; ++vector, frame += kLaneCount) {
+        const Stereo4 frames{loadVector(from.left + frame), loadVector(from.right + frame)};
+        storeVector(to.left + frame, frames.left);
+        storeVector(to.right + frame, frames.right);
+        peak = maxMagnitude(peak, rectify(frames));
+      }
+    }
+  };
+  copyInGroups(4);
+  copyInGroups(1);
+#pragma GCC unroll 1
   for (; frame < frameCount; ++frame) {
     const Float4 channels{from.left[frame], from.right[frame]};
     to.left[frame] = channels[0];

@@ -53,8 +53,11 @@ inline float reduceMaxMagnitude(Float4 magnitudes) {
   return maxMagnitude(pairs, shuffle<1, 0, 3, 2>(pairs))[0];
 }
 
-/// Zeroes values under -400 dBFS. A decaying feedback path would otherwise reach subnormal numbers,
-/// which are slow, and WebAssembly has no flush-to-zero mode.
-inline Float4 flushTiny(Float4 x) { return abs(x) > 1e-20f ? x : Float4{}; }
+/// -400 dBFS.
+inline constexpr float kTinyLevel = 1e-20f;
+
+/// A decaying signal would otherwise reach subnormal numbers, which are slow, and WebAssembly has
+/// no flush-to-zero mode.
+inline Float4 flushTiny(Float4 x) { return abs(x) > kTinyLevel ? x : Float4{}; }
 
 }  // namespace teyura::dsp

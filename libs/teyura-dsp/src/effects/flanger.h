@@ -28,11 +28,12 @@ class Flanger {
     sweepDelay(block, parameters);
     const Curve feedback = limitFeedback(parameters.getCurve<address::kFlangerFeedback>(block));
     const Curve mix = parameters.getCurve<address::kFlangerMix>(block);
-    const DelayLine::Cursor delay = delayLine_.appendFrames(block.frameCount);
+    DelayLine::Cursor delay = delayLine_.appendFrames(block.frameCount, delayTimes_);
     block.forEachVector([&](size_t frame) {
-      const Stereo4 wet = delay.read(frame, delayTimes_);
-      delay.write(frame, block.load(frame) + wet * feedback.load(frame));
-      block.store(frame, lerp(block.load(frame), wet, mix.load(frame)));
+      const Stereo4 dry = block.load(frame);
+      const Stereo4 wet = delay.read(frame);
+      delay.write(frame, dry + wet * feedback.load(frame));
+      block.store(frame, lerp(dry, wet, mix.load(frame)));
     });
   }
 

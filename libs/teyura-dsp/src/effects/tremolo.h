@@ -22,10 +22,11 @@ class Tremolo {
   void selectShape(uint32_t shape) { shapes_.fadeTo(shape); }
 
   void process(AudioBlock& block, const SmootherBank& parameters) {
-    const SignalBuffer& triangle =
-        lfo_.renderFrames(block, parameters.getCurve<address::kTremoloRateHz>(block));
+    const Curve rateHz = parameters.getCurve<address::kTremoloRateHz>(block);
+    const SignalBuffer& triangle = lfo_.renderFrames(block, rateHz);
     shapes_.process(block, [&](uint32_t shape, AudioBlock& branch) {
-      modulateGain(branch, triangle, shape == kSquareShape, parameters);
+      if (shape == kSquareShape) return applySquare(branch, triangle, parameters);
+      applySine(branch, triangle, parameters);
     });
   }
 
@@ -35,25 +36,31 @@ class Tremolo {
   static constexpr uint32_t kSquareShape = 1;
   static constexpr float kEdgeSeconds = 0.004f;
 
-  /// Crosses from -1 to 1 in kEdgeSeconds. The sine shaper makes that edge a raised cosine.
-  static Float4 shapeTrapezoid(Float4 triangle, Float4 rateHz) {
-    return clamp(triangle / (2.0f * kEdgeSeconds * rateHz), -1.0f, 1.0f);
-  }
-
-  static void modulateGain(AudioBlock& block, const SignalBuffer& triangle, bool isSquare,
-                           const SmootherBank& parameters) {
-    const Curve rateHz = parameters.getCurve<address::kTremoloRateHz>(block);
+  static void applySine(AudioBlock& block, const SignalBuffer& triangle,
+                        const SmootherBank& parameters) {
     const Curve halfDepth = parameters.getCurve<address::kTremoloDepth>(block) * 0.5f;
     block.applyGain([&](size_t frame) {
-      Float4 wave = triangle.load(frame);
-      if (isSquare) wave = shapeTrapezoid(wave, rateHz.load(frame));
-      // Rounding could make the attenuation slightly negative.
-      return 1.0f - abs(halfDepth.load(frame) * (shapeSine(wave) - 1.0f));
+      const Float4 unity = broadcast(1.0f);
+      // Rounding could take the gain slightly above 1.
+      return min(lerp(unity, shapeSine(triangle.load(frame)), halfDepth.load(frame)), unity);
     });
+  }
+
+  /// The trapezoid crosses from -1 to 1 in kEdgeSeconds, and the sine shaper makes that edge a
+  /// raised cosine.
+  void applySquare(AudioBlock& block, const SignalBuffer& triangle,
+                   const SmootherBank& parameters) {
+    const Curve edgeLevel =
+        parameters.getCurve<address::kTremoloRateHz>(block) * (2.0f * kEdgeSeconds);
+    block.forEachVector([&](size_t frame) {
+      trapezoid_.store(frame, clamp(triangle.load(frame) / edgeLevel.load(frame), -1.0f, 1.0f));
+    });
+    applySine(block, trapezoid_, parameters);
   }
 
   Oscillator lfo_;
   Crossfader<std::size(kTremoloShapeChoices)> shapes_;
+  SignalBuffer trapezoid_;
 };
 
 }  // namespace teyura::dsp
