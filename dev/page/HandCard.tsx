@@ -32,7 +32,7 @@ export function HandCard({camera}: {camera: RigCamera}): ReactElement {
         onMove={({x, y}) => camera.setInput({source: 'pad', gesture: {openness: x, height: y}})}
       />
       <Note error={error} testId="rig-hand-note">
-        Choose Camera in the app, then {input.source === 'webcam' ? 'raise a hand' : 'drag'}.
+        Choose Camera, then {input.source === 'webcam' ? 'raise a hand' : 'drag'}.
       </Note>
     </Card>
   );

@@ -44,7 +44,7 @@ export function TiltCard({motion}: {motion: RigMotion}): ReactElement {
       <Note testId="rig-tilt-note">
         {isSensor && !input.gravity
           ? 'This browser has reported no orientation.'
-          : `Choose Motion in the app, then ${isSensor ? 'tilt' : 'drag'}.`}
+          : `Choose Motion, then ${isSensor ? 'tilt' : 'drag'}.`}
       </Note>
     </Card>
   );
