@@ -13,7 +13,7 @@ const MIN_AREA_WITH_HINT = 160 * 160;
 
 const MESSAGES = {
   off: {icon: 'smartphone', textKey: 'panel.tiltOff', testID: 'tilt-off'},
-  unavailable: {icon: 'slash', textKey: 'perform.tilt.unavailable', testID: 'motion-unavailable'},
+  unavailable: {icon: 'slash', textKey: 'panel.tiltUnavailable', testID: 'motion-unavailable'},
 } as const;
 
 /** The bubble, or the reason why there is none. */
