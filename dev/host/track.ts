@@ -1,4 +1,4 @@
-import {releaseProxy, wrap, type Remote} from 'comlink';
+import {wrap, type Remote} from 'comlink';
 import {nanoid} from 'nanoid';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {Size} from '@/hooks/useMeasuredSize';
@@ -35,7 +35,7 @@ export interface Track {
   /** The unit's state at its creation or its last restore, which is when the panel reads it. */
   getRestoredState(): NativeInstanceState;
   takeReport(): Promise<TrackReport>;
-  dispose(): Promise<void>;
+  dispose(): void;
 }
 
 const DEFAULT_SETTINGS: TrackSettings = {
@@ -91,10 +91,9 @@ export async function createTrack(
       state.setState({positionSeconds: report.positionSeconds});
       return report;
     },
-    async dispose() {
+    dispose() {
       node.disconnect();
-      await renderer.dispose();
-      renderer[releaseProxy]();
+      renderer.dispose();
     },
   };
 }

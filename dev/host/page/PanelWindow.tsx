@@ -1,4 +1,4 @@
-import type {PointerEvent, PropsWithChildren, ReactElement} from 'react';
+import {useCallback, type PropsWithChildren, type ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {PANEL_SIZES} from '../panelSizes';
 import type {Track} from '../track';
@@ -31,19 +31,22 @@ export function PanelSizeSelect({track}: {track: Track}): ReactElement {
 export function PanelWindow({track, children}: PropsWithChildren<{track: Track}>): ReactElement {
   const {width, height} = useStore(track.state, state => state.panelSize);
 
-  function storeSize({currentTarget}: PointerEvent): void {
-    track.updateSettings({
-      panelSize: {width: currentTarget.clientWidth, height: currentTarget.clientHeight},
-    });
-  }
+  const observeSize = useCallback(
+    (element: HTMLDivElement) => {
+      const observer = new ResizeObserver(() =>
+        track.updateSettings({
+          panelSize: {width: element.clientWidth, height: element.clientHeight},
+        }),
+      );
+      observer.observe(element);
+      return () => observer.disconnect();
+    },
+    [track],
+  );
 
   return (
     <div className="host-window-viewport">
-      <div
-        className="host-window"
-        data-testid="panel"
-        style={{width, height}}
-        onPointerUp={storeSize}>
+      <div className="host-window" data-testid="panel" style={{width, height}} ref={observeSize}>
         {children}
       </div>
     </div>

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useRef, useState, type ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {Button} from '../../controls/Button';
 import {Card} from '../../controls/Card';
@@ -11,19 +11,30 @@ export function ProjectCard({host}: {host: Host}): ReactElement {
   const isPlaying = useStore(host.state, state => state.isPlaying);
   const [status, setStatus] = useState(`Play loops ${LOOP_SECONDS} s of automation.`);
   const [error, setError] = useState<string | null>(null);
+  const isBusyRef = useRef(false);
 
   function togglePlaying(): void {
     host.output.start();
     host.setPlaying(!isPlaying);
   }
 
-  async function showOutcome(operation: Promise<void>, successText: string): Promise<void> {
+  async function runOperation(
+    operation: (host: Host) => Promise<void>,
+    successText: string,
+  ): Promise<void> {
+    // Two overlapping reopens would both add their tracks.
+    if (isBusyRef.current) {
+      return;
+    }
+    isBusyRef.current = true;
     try {
-      await operation;
+      await operation(host);
       setStatus(successText);
       setError(null);
     } catch (cause) {
       setError(String(cause));
+    } finally {
+      isBusyRef.current = false;
     }
   }
 
@@ -39,12 +50,12 @@ export function ProjectCard({host}: {host: Host}): ReactElement {
         <Button
           label="Save"
           testId="host-save"
-          onClick={() => showOutcome(saveProject(host), 'Saved in this browser.')}
+          onClick={() => runOperation(saveProject, 'Saved in this browser.')}
         />
         <Button
           label="Reopen saved"
           testId="host-reopen"
-          onClick={() => showOutcome(reopenProject(host), 'Reopened with new instances.')}
+          onClick={() => runOperation(reopenProject, 'Reopened with new instances.')}
         />
       </div>
       <Note error={error} testId="host-project-note">
