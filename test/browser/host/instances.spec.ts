@@ -1,4 +1,4 @@
-import {measureAmplitudeAt, TEST_TONE} from '../support/audio';
+import {measureAmplitudeAt} from '../support/audio';
 import {expect, test} from './fixtures';
 import {FULL_FORWARD_TILT} from './HostDriver';
 
@@ -6,6 +6,8 @@ const SMALL_OPEN_PANEL = {isPanelOpen: true, panelSize: {width: 400, height: 180
 
 test('eight instances each sound only what was set in their own panel', async ({host}) => {
   const trackNumbers = [1, 2, 3, 4, 5, 6, 7, 8];
+  // Above every carrier, so that no lower sideband falls among the upper ones.
+  const tone = {frequencyHz: 5000, amplitude: 0.25};
   const sidebandsHz = [];
   await host.openHost();
   for (const trackNumber of trackNumbers) {
@@ -15,11 +17,11 @@ test('eight instances each sound only what was set in their own panel', async ({
     await host.getPanel(trackNumber).getByTestId('effect-ringmod').click();
     await host.tapSlider('ringmod.carrierHz', 0.55 + 0.04 * trackNumber, trackNumber);
     sidebandsHz.push(
-      TEST_TONE.frequencyHz + (await host.getUnitValue('ringmod.carrierHz', trackNumber)),
+      tone.frequencyHz + (await host.getUnitValue('ringmod.carrierHz', trackNumber)),
     );
   }
 
-  await host.playTone();
+  await host.playTone(tone);
   await host.captureAudio(0.1);
   const captures = await Promise.all(trackNumbers.map(number => host.captureAudio(0.6, number)));
 

@@ -1,3 +1,4 @@
+import {createGravity} from '../support/gravity';
 import {expect, test} from './fixtures';
 import {FULL_FORWARD_TILT, FULL_RIGHT_TILT} from './HostDriver';
 
@@ -34,10 +35,10 @@ test('tilt plays from its saved centre in a reopened project whose panel is neve
   // The reloaded page has the device flat, which is 45° back from the centre.
   await host.saveAndReopenProject();
   await expect.poll(() => host.getUnitValue('tremolo.rateHz')).toBeCloseTo(1.25);
-  await host.setGravity(FULL_FORWARD_TILT);
+  await host.setGravity(createGravity(-90));
   await host.playTone();
 
-  await host.expectModulation({rateHz: 5, depth: 0.5});
+  await host.expectModulation({rateHz: 20, depth: 0.5});
   await expect(host.getPanel()).toHaveCount(0);
 });
 
