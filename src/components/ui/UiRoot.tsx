@@ -1,6 +1,7 @@
-import type {PropsWithChildren, ReactElement} from 'react';
+import {useMemo, type PropsWithChildren, type ReactElement} from 'react';
 import {useColorScheme, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {createLevelFeed, LevelFeedContext} from '@/hooks/useLevels';
 import {useMeasuredSize} from '@/hooks/useMeasuredSize';
 import {RootSizeContext} from '@/hooks/useRootSize';
 import {CoreStoresContext} from '@/hooks/useStores';
@@ -14,6 +15,15 @@ import {FontScalingContext} from './Text';
 interface UiRootProps extends PropsWithChildren {
   stores: CoreStores;
   allowFontScaling?: boolean;
+}
+
+function StoresProvider({stores, children}: PropsWithChildren<{stores: CoreStores}>): ReactElement {
+  const levelFeed = useMemo(() => createLevelFeed(stores.onLevel), [stores]);
+  return (
+    <CoreStoresContext value={stores}>
+      <LevelFeedContext value={levelFeed}>{children}</LevelFeedContext>
+    </CoreStoresContext>
+  );
 }
 
 function MeasuredRoot({children}: PropsWithChildren): ReactElement {
@@ -30,7 +40,7 @@ function MeasuredRoot({children}: PropsWithChildren): ReactElement {
 export function UiRoot({stores, allowFontScaling = true, children}: UiRootProps): ReactElement {
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
-    <CoreStoresContext value={stores}>
+    <StoresProvider stores={stores}>
       <ColorSchemeContext value={colorScheme}>
         <FontScalingContext value={allowFontScaling}>
           <LanguageProvider>
@@ -44,7 +54,7 @@ export function UiRoot({stores, allowFontScaling = true, children}: UiRootProps)
           </LanguageProvider>
         </FontScalingContext>
       </ColorSchemeContext>
-    </CoreStoresContext>
+    </StoresProvider>
   );
 }
 
