@@ -207,6 +207,17 @@ test.describe('at the end of 1,000 presets', () => {
     await expect.poll(countOffsets).toBe(1);
   });
 
+  test('the hidden tab mounts no further rows, and returns to its scroll position', async ({
+    page,
+  }) => {
+    await openTab(page, 'perform');
+    await page.getByTestId('effect-phaser').click();
+    expect(await page.getByTestId('preset-row').count()).toBeLessThan(40);
+
+    await openTab(page, 'presets');
+    await expect(getRow(page, 'Song 998')).toBeInViewport();
+  });
+
   test('Duplicate scrolls to the copy', async ({page}) => {
     await getRow(page, 'Song 999').getByTestId('preset-actions').click();
 

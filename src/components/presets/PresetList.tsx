@@ -1,5 +1,6 @@
 import {FlashList, type FlashListRef, type ListRenderItem} from '@shopify/flash-list';
 import {useCallback, useEffect, useRef, useState, type ReactElement} from 'react';
+import {useIsVisible} from '@/hooks/useIsVisible';
 import {useScreenInsets} from '@/hooks/useScreenInsets';
 import {usePresetStore} from '@/hooks/useStores';
 import {SPACING} from '@/theme/metrics';
@@ -15,19 +16,33 @@ function getPresetId(preset: Preset): string {
   return preset.id;
 }
 
-export function PresetList(): ReactElement {
+export function PresetList(): ReactElement | null {
   const insets = useScreenInsets();
+  const isVisible = useIsVisible();
   const presets = usePresetStore(state => state.presets);
+  const loadPreset = usePresetStore(state => state.loadPreset);
   const duplicatePreset = usePresetStore(state => state.duplicatePreset);
   const listRef = useRef<FlashListRef<Preset>>(null);
+  const scrollIndexRef = useRef(0);
   const [openPresetId, setOpenPresetId] = useState<string | null>(null);
   const [edit, setEdit] = useState<PresetEdit | null>(null);
 
   // A saved, renamed or duplicated preset moves to the top, so the list follows it.
   const newestPresetId = presets.at(0)?.id;
   useEffect(() => {
+    scrollIndexRef.current = 0;
     listRef.current?.scrollToTop();
   }, [newestPresetId]);
+
+  useEffect(() => setOpenPresetId(null), [isVisible]);
+
+  const handleLoad = useCallback(
+    (presetId: string) => {
+      setOpenPresetId(null);
+      loadPreset(presetId);
+    },
+    [loadPreset],
+  );
 
   const handleClose = useCallback((presetId: string) => {
     setOpenPresetId(currentId => (currentId === presetId ? null : currentId));
@@ -50,14 +65,23 @@ export function PresetList(): ReactElement {
       <PresetRow
         preset={item}
         isOpen={item.id === openPresetId}
+        onLoad={handleLoad}
         onOpen={setOpenPresetId}
         onClose={handleClose}
         onAction={handleAction}
       />
     ),
-    [openPresetId, handleClose, handleAction],
+    [openPresetId, handleLoad, handleClose, handleAction],
   );
 
+  function storeScrollIndex(): void {
+    scrollIndexRef.current = listRef.current?.getFirstVisibleIndex() ?? scrollIndexRef.current;
+  }
+
+  // Rows in a hidden tab can measure 0, and the list would mount all of them to fill its height.
+  if (!isVisible) {
+    return null;
+  }
   return (
     <>
       <FlashList
@@ -66,6 +90,8 @@ export function PresetList(): ReactElement {
         keyExtractor={getPresetId}
         renderItem={renderPreset}
         maintainVisibleContentPosition={POSITION_MAINTENANCE}
+        initialScrollIndex={Math.min(scrollIndexRef.current, presets.length - 1)}
+        onScroll={storeScrollIndex}
         onScrollBeginDrag={() => setOpenPresetId(null)}
         contentContainerStyle={{paddingTop: SPACING.xs, paddingBottom: insets.bottom + SPACING.sm}}
         testID="preset-list"

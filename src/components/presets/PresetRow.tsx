@@ -5,7 +5,7 @@ import Swipeable, {type SwipeableMethods} from 'react-native-gesture-handler/Rea
 import {Button} from '@/components/ui/Button';
 import {getCardStyle} from '@/components/ui/Card';
 import {Touchable} from '@/components/ui/Touchable';
-import {usePresetStore, useSettingsStore} from '@/hooks/useStores';
+import {useSettingsStore} from '@/hooks/useStores';
 import {SPACING} from '@/theme/metrics';
 import {createThemedStyles} from '@/theme/useColors';
 import type {Preset} from '@/types/sound';
@@ -19,6 +19,7 @@ interface PresetRowProps {
   preset: Preset;
   /** The row shows its actions, or is sliding to or from them. */
   isOpen: boolean;
+  onLoad(presetId: string): void;
   onOpen(presetId: string): void;
   onClose(presetId: string): void;
   onAction(action: PresetAction, preset: Preset): void;
@@ -27,6 +28,7 @@ interface PresetRowProps {
 export const PresetRow = memo(function SwipeableRow({
   preset,
   isOpen,
+  onLoad,
   onOpen,
   onClose,
   onAction,
@@ -34,20 +36,30 @@ export const PresetRow = memo(function SwipeableRow({
   const {t} = useTranslation();
   const styles = useStyles();
   const isLoaded = useSettingsStore(state => state.settings.lastPresetId === preset.id);
-  const loadPreset = usePresetStore(state => state.loadPreset);
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipingRef = useRef(false);
 
   // Also closes a row that the list recycles for another preset. A key would prevent recycling.
   useLayoutEffect(() => {
     if (!isOpen) {
+      isSwipingRef.current = false;
       swipeableRef.current?.close();
     }
   }, [isOpen]);
 
+  function handleSwipeStart(): void {
+    isSwipingRef.current = true;
+    onOpen(preset.id);
+  }
+
   function handlePress(): void {
-    // The release that ends a swipe must not change the sound.
-    if (!isOpen) {
-      loadPreset(preset.id);
+    if (isSwipingRef.current) {
+      // A pointer release that ends a swipe also arrives as a press.
+      isSwipingRef.current = false;
+    } else if (isOpen) {
+      swipeableRef.current?.close();
+    } else {
+      onLoad(preset.id);
     }
   }
 
@@ -70,7 +82,7 @@ export const PresetRow = memo(function SwipeableRow({
       renderRightActions={renderActions}
       rightThreshold={OPEN_THRESHOLD}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => onOpen(preset.id)}
+      onSwipeableOpenStartDrag={handleSwipeStart}
       onSwipeableClose={() => onClose(preset.id)}
       containerStyle={[styles.card, isLoaded && styles.loadedCard]}
       childrenContainerStyle={styles.content}
