@@ -15,10 +15,6 @@ export function EngineSection(): ReactElement {
   const requestedFrames = useSettingsStore(state => state.settings.bufferFrames);
   const isRunning = engineState === 'running';
 
-  function formatFrames(frames: number): string {
-    return t('sources.engine.frames', {frames});
-  }
-
   return (
     <Section title={t('sources.engine.title')}>
       <SettingSegments
@@ -26,7 +22,7 @@ export function EngineSection(): ReactElement {
         label={t('sources.engine.bufferSize')}
         description={t('sources.engine.bufferSizeHint')}
         options={BUFFER_FRAME_OPTIONS}
-        formatOption={formatFrames}
+        formatOption={formatNumber}
       />
       <Row
         accessible
@@ -38,7 +34,9 @@ export function EngineSection(): ReactElement {
         }
         trailing={
           <ValueText testID="granted-buffer">
-            {isRunning ? formatFrames(bufferFrames) : t('sources.engine.stopped')}
+            {isRunning
+              ? t('sources.engine.frames', {frames: bufferFrames})
+              : t('sources.engine.stopped')}
           </ValueText>
         }
       />

@@ -77,8 +77,13 @@ function InstrumentList(): ReactElement {
 
 export function InstrumentListSheet({onClose}: {onClose(): void}): ReactElement {
   const {t} = useTranslation();
+  const isLoaded = useInstrumentStore(state => state.status === 'loaded');
   return (
-    <Sheet title={t('sources.instrument.choose')} onClose={onClose} testID="instrument-list-sheet">
+    <Sheet
+      title={t('sources.instrument.choose')}
+      subtitle={isLoaded ? t('sources.instrument.replaceNote') : undefined}
+      onClose={onClose}
+      testID="instrument-list-sheet">
       <SheetScrollView>
         <InstrumentList />
       </SheetScrollView>

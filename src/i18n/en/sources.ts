@@ -34,6 +34,7 @@ export const sources = {
       message: 'The instrument settings saved in Teyura are deleted too.',
       confirm: 'Remove',
     },
+    replaceNote: 'Loading another instrument discards the settings of the current one.',
     version: 'Version {{version}}',
     noneInstalled: 'No AUv3 instruments installed',
     noneInstalledHint: 'Install an AUv3 instrument app and open it once. It then appears here.',
@@ -49,7 +50,7 @@ export const sources = {
   engine: {
     title: 'Audio engine',
     bufferSize: 'Buffer size',
-    bufferSizeHint: 'Smaller responds sooner. Go larger if the sound crackles.',
+    bufferSizeHint: 'Fewer frames respond sooner. Use more if the sound crackles.',
     frames: '{{frames}} frames',
     grantedBuffer: 'Buffer in use',
     bufferDiffers: 'The system chose another size.',

@@ -51,7 +51,7 @@ export const settings: typeof english = {
     label: '使い方ガイド',
     hint: 'ブラウザで開きます',
     errors: {
-      offline: 'ガイドを開くにはインターネット接続が必要です',
+      offline: 'ガイドにはインターネット接続が必要です',
       failed: 'ガイドを開けませんでした。もう一度お試しください。',
       noAddress: 'このバージョンにはガイドのアドレスが設定されていません。',
     },

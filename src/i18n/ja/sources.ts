@@ -39,6 +39,7 @@ export const sources: typeof english = {
       message: 'Teyuraに保存されている音色の設定も削除されます。',
       confirm: '外す',
     },
+    replaceNote: '別の音源を読み込むと、今の音源の音色設定は破棄されます。',
     version: 'バージョン {{version}}',
     noneInstalled: 'AUv3音源が未インストールです',
     noneInstalledHint: 'AUv3対応の音源アプリをインストールして一度起動すると、ここに表示されます。',
