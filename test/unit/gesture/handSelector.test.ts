@@ -31,6 +31,22 @@ test('takes the other hand once the followed one has been lost for 1.5 s', () =>
   expect(selectAt(1600, leftHand)).toBe(leftHand);
 });
 
+test('does not jump after one missed frame of each hand', () => {
+  const selectAt = createSelection();
+  selectAt(0, leftHand, rightHand);
+  selectAt(17, rightHand);
+  expect(selectAt(34, leftHand)).toBeNull();
+});
+
+test('gives control back when the lost hand returns', () => {
+  const selectAt = createSelection();
+  selectAt(0, leftHand, rightHand);
+  selectAt(800, leftHand);
+  selectAt(1600, leftHand);
+  selectAt(1617, leftHand, rightHand);
+  expect(selectAt(1634, leftHand, rightHand)).toBe(rightHand);
+});
+
 test('follows a single hand across a fast move', () => {
   const selectAt = createSelection();
   selectAt(0, leftHand);
