@@ -42,7 +42,10 @@ export function createMidiStores(
       dispatcher.dispatchMessage(message, midiMappings.getState().mappings);
     }
   });
-  midiDevices.subscribe(dispatcher.resetSwitches);
+  midiDevices.subscribe(({devices}) => {
+    const silentDevices = devices.filter(device => !device.connected || !device.enabled);
+    silentDevices.forEach(device => dispatcher.resetSwitches(device.id));
+  });
   observeSetting(settings, 'instrumentChannel', channel => bridge.setInstrumentChannel(channel));
   bridge.startMidi();
 

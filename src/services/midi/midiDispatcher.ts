@@ -18,8 +18,8 @@ export interface MidiDispatcher {
   dispatchMessage(message: ControlChange, mappings: MidiMapping[]): void;
   /** Takes a message that MIDI Learn consumed, so that the same press fires no action. */
   ignoreMessage(message: ControlChange): void;
-  /** Forgets the switch positions, which are unknown after a device reconnects. */
-  resetSwitches(): void;
+  /** Forgets a device's switch positions, which may change while it is not heard. */
+  resetSwitches(deviceId: string): void;
 }
 
 export function createMidiDispatcher(targets: MidiTargets): MidiDispatcher {
@@ -56,8 +56,12 @@ export function createMidiDispatcher(targets: MidiTargets): MidiDispatcher {
     ignoreMessage(message) {
       getFootSwitch(message).ignorePress(message.value, getMonotonicTimeMs());
     },
-    resetSwitches() {
-      footSwitches.clear();
+    resetSwitches(deviceId) {
+      for (const controllerId of footSwitches.keys()) {
+        if (controllerId.startsWith(`${deviceId}/`)) {
+          footSwitches.delete(controllerId);
+        }
+      }
     },
   };
 }

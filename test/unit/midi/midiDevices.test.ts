@@ -42,6 +42,27 @@ test('a second device of the same name does not take the mappings of the first',
   expect(app.midiMappings.getState().mappings[0].sourceDeviceId).toBe('pedal');
 });
 
+describe('a continuous pedal that is held down', () => {
+  beforeEach(() => {
+    app.midiLearn.getState().startLearning({kind: 'action', target: 'nextEffect'});
+    app.sendControlChange(80, 100);
+    jest.advanceTimersByTime(1000);
+  });
+
+  test('does not fire again because another device connects', () => {
+    connectSources(PEDAL, NETWORK);
+    app.sendControlChange(80, 90);
+    expect(app.engine.effect).toBe('tremolo');
+  });
+
+  test('counts as released after its own device reconnects', () => {
+    connectSources();
+    connectSources(PEDAL);
+    app.sendControlChange(80, 90);
+    expect(app.engine.effect).toBe('flanger');
+  });
+});
+
 test('a disabled device stays disabled after a restart', async () => {
   app.midiDevices.getState().setDeviceEnabled('pedal', false);
   app = await app.relaunch();
