@@ -8,6 +8,7 @@ import {FORMAT_VERSION, parseJson} from './storedRecord';
 export interface PanelState {
   gestureMappings: GestureMapping[];
   controlMode: ControlMode;
+  isHeld: boolean;
   tiltCenter: TiltCenter | null;
   presetId: string | null;
 }
@@ -15,6 +16,7 @@ export interface PanelState {
 const fieldsSchema = z.object({
   gestureMappings: gestureMappingsSchema,
   controlMode: controlModeSchema,
+  isHeld: z.boolean().catch(false),
   tiltCenter: tiltCenterSchema,
   presetId: z.string().nullable().catch(null),
 });

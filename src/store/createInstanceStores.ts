@@ -17,16 +17,18 @@ export interface InstanceStores extends CoreStores {
 
 interface InstanceState {
   sound: Sound;
+  isHeld: boolean;
   /** These two belong to the instance. It reads the other settings from the app, and writes none. */
   settings: Pick<AppSettings, 'tiltCenter' | 'lastPresetId'>;
 }
 
 function readInstanceState(instance: PluginInstance): InstanceState {
-  const {gestureMappings, controlMode, tiltCenter, presetId} = parsePanelState(
+  const {gestureMappings, controlMode, isHeld, tiltCenter, presetId} = parsePanelState(
     instance.getPanelState(),
   );
   return {
     sound: {...instance.getParameters(), gestureMappings, controlMode},
+    isHeld,
     settings: {tiltCenter, lastPresetId: presetId},
   };
 }
@@ -45,6 +47,7 @@ export function createInstanceStores(
     host: instance,
     settings,
   });
+  sound.getState().setHeld(initialState.isHeld);
   const presets = createPresetStore({record: records.presets, settings, sound});
   const tilt = createTiltStore({
     motion,
@@ -58,7 +61,8 @@ export function createInstanceStores(
   function getPanelState(): PanelState {
     const {gestureMappings, controlMode} = sound.getState().sound;
     const {tiltCenter, lastPresetId} = settings.getState().settings;
-    return {gestureMappings, controlMode, tiltCenter, presetId: lastPresetId};
+    const {isHeld} = sound.getState();
+    return {gestureMappings, controlMode, isHeld, tiltCenter, presetId: lastPresetId};
   }
 
   // Only an edit is written back, so that state from a newer version survives being opened.
@@ -77,7 +81,7 @@ export function createInstanceStores(
     const state = readInstanceState(instance);
     isRestoring = true;
     settings.getState().updateSettings(state.settings);
-    sound.getState().recordHostRestore(state.sound);
+    sound.getState().recordHostRestore(state.sound, state.isHeld);
     isRestoring = false;
   }
 

@@ -33,6 +33,7 @@ export interface SoundState {
   stepEffect(step: 1 | -1): void;
   setBypass(bypass: boolean): void;
   setControlMode(mode: ControlMode): void;
+  /** Ignored in mode `off`, which has no gesture to hold. */
   setHeld(isHeld: boolean): void;
   /** From touch or MIDI: sets the base value, and suspends gesture control of `key` for 2 s. */
   setValue(key: ParamKey, value: number): void;
@@ -51,7 +52,7 @@ export interface SoundState {
   matchesPreset(content: PresetContent): boolean;
   /** Follows changes that a plug-in's host has already applied to the engine. */
   recordHostChange(change: HostParameterChange): void;
-  recordHostRestore(sound: Sound): void;
+  recordHostRestore(sound: Sound, isHeld: boolean): void;
 }
 
 export type SoundStore = StoreApi<SoundState>;
@@ -79,8 +80,12 @@ export function createSoundStore(options: SoundStoreOptions): SoundStore {
   }
 
   return createStore<SoundState>((set, get) => {
+    function publishSound(sound: Sound, isHeld: boolean): void {
+      set({sound, isHeld: isHeld && sound.controlMode !== 'off'});
+    }
+
     function updateSound(changes: Partial<Sound>): void {
-      set(state => ({sound: {...state.sound, ...changes}}));
+      publishSound({...get().sound, ...changes}, get().isHeld);
     }
 
     /** For changes of mode or mappings: a parameter that loses its gesture returns to its base. */
@@ -91,7 +96,7 @@ export function createSoundStore(options: SoundStoreOptions): SoundStore {
           live.restoreValue(key, sound.values[key]);
         }
       }
-      set({sound, isHeld: get().isHeld && sound.controlMode !== 'off'});
+      publishSound(sound, get().isHeld);
     }
 
     return {
@@ -110,7 +115,7 @@ export function createSoundStore(options: SoundStoreOptions): SoundStore {
         updateSound({bypass});
       },
       setControlMode: controlMode => updateGestureControl({controlMode}),
-      setHeld: isHeld => set({isHeld}),
+      setHeld: isHeld => publishSound(get().sound, isHeld),
       setValue(key, value) {
         if (Number.isFinite(value)) {
           const constrainedValue = constrainValue(PARAMS_BY_KEY[key], value);
@@ -154,6 +159,7 @@ export function createSoundStore(options: SoundStoreOptions): SoundStore {
           live.restoreValue(key, sound.values[key]);
         }
         engine.setEffect(sound.effect);
+        live.clearPriority();
         updateGestureControl(sound);
       },
       rebaseOnPreset(content) {
@@ -176,9 +182,9 @@ export function createSoundStore(options: SoundStoreOptions): SoundStore {
           values: {...sound.values, ...values},
         });
       },
-      recordHostRestore(sound) {
+      recordHostRestore(sound, isHeld) {
         live.recordHostValues(sound.values);
-        set({sound: restrictMode(sound), isHeld: false});
+        publishSound(restrictMode(sound), isHeld);
       },
     };
   });

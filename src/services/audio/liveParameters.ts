@@ -24,6 +24,8 @@ export interface LiveParameters {
   setManualValue(key: ParamKey, value: number): void;
   /** From a preset, or the end of gesture control: takes no priority. */
   restoreValue(key: ParamKey, value: number): void;
+  /** Ends the priority of every earlier manual change. */
+  clearPriority(): void;
   /** Records values that the host has already given to the engine. */
   recordHostValues(values: Partial<ParamValues>): void;
   /** A finger resting on a slider keeps priority for as long as it stays. */
@@ -59,6 +61,7 @@ export function createLiveParameters(
         engine.setParam(key, value);
       }
     },
+    clearPriority: () => manualChangeTimes.clear(),
     recordHostValues(hostValues) {
       Object.assign(values, hostValues);
     },

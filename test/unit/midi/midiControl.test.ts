@@ -135,10 +135,14 @@ describe('a foot switch', () => {
     expect(app.engine).toMatchObject(expected);
   });
 
-  test('learned to holdToggle turns Hold on', () => {
+  test.each([
+    ['motion', true],
+    ['off', false],
+  ])('learned to holdToggle in mode %s leaves isHeld %s', (mode, expected) => {
+    app.sound.getState().setControlMode(mode);
     learnAction('holdToggle');
     pressSwitch();
-    expect(app.sound.getState().isHeld).toBe(true);
+    expect(app.sound.getState().isHeld).toBe(expected);
   });
 
   test('learned to nextPreset loads a preset', () => {

@@ -131,6 +131,13 @@ describe('priority', () => {
     expect(app.engine.params['ringmod.carrierHz']).toBe(1760);
   });
 
+  test('ends when a preset is loaded', () => {
+    app.sound.getState().setValue('ringmod.mix', 0.3);
+    app.sound.getState().applyPreset(app.sound.getState().capturePreset());
+    replayFrame(OPEN_HAND);
+    expect(getMix()).toBe(1);
+  });
+
   test('lasts while a finger rests on the slider', () => {
     app.sound.getState().setParamTouched('ringmod.mix', true);
     jest.advanceTimersByTime(5000);

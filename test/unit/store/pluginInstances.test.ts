@@ -87,12 +87,27 @@ test('mappings, mode and tilt centre return from the saved panel state', () => {
   expect(reopened.settings.getState().settings.tiltCenter).toMatchObject({pitch: -90});
 });
 
+test('an instance saved during Hold ignores tilt when it is reopened', () => {
+  const first = addInstance('a', MOTION_STATE);
+  first.sound.getState().setHeld(true);
+  const reopened = addInstance('b', first.unit.getPanelState());
+  modules.motion.replayGravity(tiltForward(50));
+  expect(reopened.unit.setGestureParam).not.toHaveBeenCalled();
+});
+
 test('state restored into a running instance starts its tilt', () => {
   const {unit} = addInstance('a');
   unit.state.panelState = MOTION_STATE;
   unit.events.stateRestore.emit();
   modules.motion.replayGravity(tiltForward(50));
   expect(unit.state.params['tremolo.rateHz']).toBe(20);
+});
+
+test('state restored into a running instance brings its Hold', () => {
+  const {unit, sound} = addInstance('a');
+  unit.state.panelState = JSON.stringify({controlMode: 'motion', isHeld: true});
+  unit.events.stateRestore.emit();
+  expect(sound.getState().isHeld).toBe(true);
 });
 
 test('newer state loads its known fields and is not rewritten', () => {
