@@ -31,9 +31,10 @@ const instrumentSchema: z.ZodType<HostedInstrument | null> = z
 export function createRecords(
   storage: KeyValueStorage,
   onFault: (fault: StorageFault) => void,
+  onWrite: () => void,
 ): Records {
   function createRecord<Value>(key: keyof Records, schema: z.ZodType<Value>): StoredRecord<Value> {
-    return createStoredRecord({storage, key, schema, onFault});
+    return createStoredRecord({storage, key, schema, onFault, onWrite});
   }
 
   return {

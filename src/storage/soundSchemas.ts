@@ -77,6 +77,18 @@ const [firstPresetSchema, ...otherPresetSchemas] = EFFECT_TYPES.map(effect =>
   }),
 );
 
+/** Edits address a preset by its id, so two with the same id would be deleted together. */
+function separateRepeatedIds(presets: Preset[]): Preset[] {
+  const usedIds = new Set<string>();
+  return presets.map((preset, index) => {
+    const isRepeated = usedIds.has(preset.id);
+    usedIds.add(preset.id);
+    return isRepeated ? {...preset, id: `${preset.id}.${index}`} : preset;
+  });
+}
+
 export const presetsSchema: z.ZodType<Preset[]> = createListSchema(
   z.discriminatedUnion('effect', [firstPresetSchema, ...otherPresetSchemas]),
-).catch([]);
+)
+  .transform(separateRepeatedIds)
+  .catch([]);

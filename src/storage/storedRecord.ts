@@ -17,6 +17,7 @@ export interface StoredRecord<Value> {
   write(value: Value): void;
   /** Writes unwritten edits and replaces damaged text. Does nothing when there is neither. */
   flush(): void;
+  hasUnwrittenEdits(): boolean;
 }
 
 export interface StoredRecordOptions<Value> {
@@ -25,6 +26,7 @@ export interface StoredRecordOptions<Value> {
   /** Must accept any input, `undefined` included, and fall back to defaults. */
   schema: z.ZodType<Value>;
   onFault(fault: StorageFault): void;
+  onWrite(): void;
 }
 
 interface Snapshot<Value> {
@@ -80,7 +82,7 @@ function writeBackup(storage: KeyValueStorage, key: string, text: string): void 
 export function createStoredRecord<Value>(
   options: StoredRecordOptions<Value>,
 ): StoredRecord<Value> {
-  const {storage, key, schema, onFault} = options;
+  const {storage, key, schema, onFault, onWrite} = options;
   let snapshot = parseSnapshot(undefined, schema);
   let unwrittenEdits: Edit<Value>[] = [];
   // After a failed read the caller works from defaults, and its next write replaces unseen text.
@@ -115,6 +117,7 @@ export function createStoredRecord<Value>(
       snapshot = {text, value, isDamaged: false};
       unwrittenEdits = [];
       hasReadFailed = false;
+      onWrite();
     } catch {
       onFault('writeFailed');
     }
@@ -144,5 +147,6 @@ export function createStoredRecord<Value>(
         writeEdits();
       }
     },
+    hasUnwrittenEdits: () => unwrittenEdits.length > 0,
   };
 }

@@ -29,7 +29,14 @@ export function openStorage(storage: KeyValueStorage): OpenedStorage {
     },
     dismissFault: () => set({fault: null}),
   }));
-  const records = createRecords(storage, fault => store.setState({fault}));
+  const records = createRecords(storage, fault => store.setState({fault}), handleWrite);
+
+  function handleWrite(): void {
+    const isAllWritten = Object.values(records).every(record => !record.hasUnwrittenEdits());
+    if (isAllWritten && store.getState().fault === 'writeFailed') {
+      store.setState({fault: null});
+    }
+  }
 
   function flushRecords(): void {
     Object.values(records).forEach(record => record.flush());

@@ -122,6 +122,13 @@ test('deleting the loaded preset keeps its sound, unsaved', () => {
   expect(app.engine.params['tremolo.depth']).toBe(0.2);
 });
 
+test('deleting one of two stored presets with the same id keeps the other', () => {
+  const preset = savePreset('A');
+  app = launchApp({records: {presets: [preset, {...preset, name: 'B'}]}});
+  app.presets.getState().deletePreset(preset.id);
+  expect(listNames()).toEqual(['B']);
+});
+
 test('a save keeps what another process saved in the meantime', () => {
   savePreset('Other', launchApp({storage: app.modules.storage}));
   savePreset('Own');

@@ -9,7 +9,7 @@ import version1 from './formatVersion1.json';
 function openRecords(initialRecords = {}) {
   const storage = createMemoryStorage(initialRecords);
   const onFault = jest.fn();
-  return {storage, onFault, records: createRecords(storage, onFault)};
+  return {storage, onFault, records: createRecords(storage, onFault, jest.fn())};
 }
 
 const createTremoloPreset = name => createPreset(name, extractPresetContent(DEFAULT_SOUND));
