@@ -12,7 +12,7 @@ export interface AudioSessionBridge {
   start(): void;
   setBufferFrames(frames: BufferFrames): void;
   setInputGain(gainDb: number): void;
-  /** `inputId` is an `AudioInput.id`, `AUTOMATIC_INPUT_ID` or `INSTRUMENT_INPUT_ID`. */
+  /** `inputId` is an `AudioInput.id`, or one of the `*_INPUT_ID` constants. */
   setInputSource(inputId: string): void;
   /** Off mutes the live input after its meter, and never the instrument. */
   setMonitoring(enabled: boolean): void;

@@ -1,7 +1,12 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {AudioSessionBridge} from '@/native/AudioBridge';
 import type {PermissionStatus, SystemModule} from '@/native/SystemModule';
-import {INSTRUMENT_INPUT_ID, type AudioRoute} from '@/types/audio';
+import {
+  ANY_INTERFACE_INPUT_ID,
+  AUTOMATIC_INPUT_ID,
+  INSTRUMENT_INPUT_ID,
+  type AudioRoute,
+} from '@/types/audio';
 import {observeSetting, type SettingsStore} from './settingsStore';
 
 export interface AudioState {
@@ -51,7 +56,17 @@ export function createAudioStore({audio, system, settings}: AudioStoreOptions): 
     startEngine();
   }
 
-  audio.onRouteChange(route => store.setState({route}));
+  function handleRouteChange(route: AudioRoute): void {
+    store.setState({route});
+    // Stored, so that a relaunch with the cable still out does not open the microphone into a PA.
+    const activeInput = route.inputs.find(({id}) => id === route.activeInputId);
+    const isAutomatic = settings.getState().settings.inputSource === AUTOMATIC_INPUT_ID;
+    if (isAutomatic && activeInput?.kind === 'interface') {
+      settings.getState().updateSettings({inputSource: ANY_INTERFACE_INPUT_ID});
+    }
+  }
+
+  audio.onRouteChange(handleRouteChange);
   audio.onInterruption(phase => {
     if (phase === 'ended') {
       startEngine();

@@ -2,7 +2,7 @@ import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {InstrumentBridge} from '@/native/AudioBridge';
 import type {StoredRecord} from '@/storage/storedRecord';
 import {
-  AUTOMATIC_INPUT_ID,
+  ANY_INTERFACE_INPUT_ID,
   INSTRUMENT_INPUT_ID,
   type HostedInstrument,
   type InstrumentInfo,
@@ -63,10 +63,10 @@ export function createInstrumentStore(options: InstrumentStoreOptions): Instrume
       setSlot('empty', null);
       bridge.unloadInstrument();
       record.write(null);
-      // Without an interface this would open the microphone unasked, perhaps into a PA.
+      // The microphone is never opened unasked, because the output may be a PA.
       const hasInterface = audio.getState().route.inputs.some(({kind}) => kind === 'interface');
       if (hasInterface && settings.getState().settings.inputSource === INSTRUMENT_INPUT_ID) {
-        settings.getState().updateSettings({inputSource: AUTOMATIC_INPUT_ID});
+        settings.getState().updateSettings({inputSource: ANY_INTERFACE_INPUT_ID});
       }
     },
     showInstrumentUI: () => bridge.showInstrumentUI().catch(() => false),

@@ -5,6 +5,8 @@ export type BufferFrames = (typeof BUFFER_FRAME_OPTIONS)[number];
 
 /** Selects the first channel of a connected interface, or else the built-in microphone. */
 export const AUTOMATIC_INPUT_ID = 'auto';
+/** The same, but the built-in microphone counts as a fallback and is muted. */
+export const ANY_INTERFACE_INPUT_ID = 'interface';
 export const BUILT_IN_INPUT_ID = 'builtin';
 export const INSTRUMENT_INPUT_ID = 'instrument';
 

@@ -8,6 +8,7 @@
 namespace teyura {
 
 inline constexpr char kAutomaticInputId[] = "auto";
+inline constexpr char kAnyInterfaceInputId[] = "interface";
 inline constexpr char kBuiltInInputId[] = "builtin";
 inline constexpr char kInstrumentInputId[] = "instrument";
 

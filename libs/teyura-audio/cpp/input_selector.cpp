@@ -58,10 +58,10 @@ InputSelection InputSelector::selectInput(const std::vector<AudioInput>& inputs)
     return selection;
   }
 
-  if (requestedId_ == kAutomaticInputId) {
+  if (requestedId_ == kAutomaticInputId || requestedId_ == kAnyInterfaceInputId) {
     const std::optional<AudioInput> firstInterfaceInput = findFirstInterfaceInput(inputs);
     if (!automaticInputId_ && firstInterfaceInput) automaticInputId_ = firstInterfaceInput->id;
-    selection.liveInput = findInput(inputs, automaticInputId_.value_or(kBuiltInInputId));
+    if (automaticInputId_) selection.liveInput = findInput(inputs, *automaticInputId_);
     if (!selection.liveInput) selection.liveInput = firstInterfaceInput;
   } else {
     selection.liveInput = findInput(inputs, requestedId_);
@@ -69,7 +69,8 @@ InputSelection InputSelector::selectInput(const std::vector<AudioInput>& inputs)
 
   if (!selection.liveInput) {
     selection.liveInput = findInput(inputs, kBuiltInInputId);
-    selection.isFallback = selection.liveInput.has_value();
+    const bool isFirstChoice = requestedId_ == kAutomaticInputId && !automaticInputId_;
+    selection.isFallback = selection.liveInput.has_value() && !isFirstChoice;
   }
   return selection;
 }

@@ -47,6 +47,19 @@ TEST_CASE_FIXTURE(SessionFixture, "a stored interface that is absent at launch i
   CHECK(getRoute().isFallback);
 }
 
+TEST_CASE_FIXTURE(SessionFixture, "a request for any interface is a fallback when there is none") {
+  setOutput("line");
+  machine.setInputSource("interface");
+  machine.start(true);
+  CHECK(driver.wasMutedAtStart);
+  CHECK(getRoute().isFallback);
+}
+
+TEST_CASE_FIXTURE(InterfaceFixture, "a request for any interface takes its first channel") {
+  machine.setInputSource("interface");
+  CHECK(getRoute().activeInputId == "usb#1");
+}
+
 TEST_CASE_FIXTURE(InterfaceFixture, "the guard sees an output that selecting the input changed") {
   driver.afterInputSelection = [&] {
     driver.hardware.outputPortId = "speaker";

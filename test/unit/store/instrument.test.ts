@@ -71,7 +71,7 @@ test('state that arrives after removal does not bring the instrument back', asyn
 });
 
 test.each([
-  ['interface', 'auto'],
+  ['interface', 'interface'],
   ['builtin', 'instrument'],
 ])('with a %s input connected, removal leaves the input at "%s"', (kind, expected) => {
   bridge.events.routeChange.emit({...app.audio.getState().route, inputs: [{kind}]});

@@ -76,6 +76,12 @@ describe('a failed write', () => {
     expect(app.modules.storage.getJson('settings').smoothingMs).toBe(200);
   });
 
+  test('is no longer reported once a later write succeeds', () => {
+    app.settings.getState().updateSettings({deadZoneDeg: 5});
+    jest.advanceTimersByTime(WRITE_DELAY_MS);
+    expect(app.storage.getState().fault).toBeNull();
+  });
+
   test('is retried on leaving the foreground', async () => {
     expect((await app.relaunch()).getSettings().smoothingMs).toBe(200);
   });
@@ -97,6 +103,17 @@ describe('the microphone', () => {
     await flushPromises();
     expect(app.modules.system.requestPermission).not.toHaveBeenCalled();
   });
+});
+
+test.each([
+  ['interface', 'interface'],
+  ['builtin', 'auto'],
+])('after an automatically chosen %s input, a relaunch requests "%s"', async (kind, expected) => {
+  const app = launchApp();
+  const route = {...app.audio.getState().route, inputs: [{id: 'a', kind}], activeInputId: 'a'};
+  app.modules.audio.events.routeChange.emit(route);
+  const {audio} = (await app.relaunch()).modules;
+  expect(audio.setInputSource.mock.calls).toEqual([[expected]]);
 });
 
 test('the engine is started when an interruption ends', () => {
