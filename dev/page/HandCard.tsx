@@ -7,14 +7,15 @@ import {Pad} from '../controls/Pad';
 import {INITIAL_GESTURE, type RigCamera} from '../hand/camera';
 
 export function HandCard({camera}: {camera: RigCamera}): ReactElement {
-  const input = useStore(camera.input);
+  const activeSource = useStore(camera.input, input => input.source);
+  const gesture = useStore(camera.input, input => (input.source === 'pad' ? input.gesture : null));
   const {error} = useStore(camera.webcam);
   const sourceChoice = (
     <ChoiceGroup
       label="Hand source"
       testId="rig-hand-source"
       options={{pad: 'Pad', webcam: 'Webcam'}}
-      value={input.source === 'script' ? null : input.source}
+      value={activeSource === 'script' ? null : activeSource}
       onSelect={source =>
         camera.setInput(source === 'pad' ? {source, gesture: INITIAL_GESTURE} : {source})
       }
@@ -26,13 +27,11 @@ export function HandCard({camera}: {camera: RigCamera}): ReactElement {
         label="Hand pad"
         testId="rig-hand-pad"
         edgeLabels={{top: 'high', right: 'open', bottom: 'low', left: 'fist'}}
-        position={
-          input.source === 'pad' ? {x: input.gesture.openness, y: input.gesture.height} : null
-        }
+        position={gesture && {x: gesture.openness, y: gesture.height}}
         onMove={({x, y}) => camera.setInput({source: 'pad', gesture: {openness: x, height: y}})}
       />
       <Note error={error} testId="rig-hand-note">
-        Choose Camera, then {input.source === 'webcam' ? 'raise a hand' : 'drag'}.
+        Choose Camera, then {activeSource === 'webcam' ? 'raise a hand' : 'drag'}.
       </Note>
     </Card>
   );

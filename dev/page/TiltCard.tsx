@@ -19,14 +19,18 @@ function convertTiltToPosition({rollDeg, pitchDeg}: TiltAngles): PadPosition {
 }
 
 export function TiltCard({motion}: {motion: RigMotion}): ReactElement {
-  const input = useStore(motion.input);
-  const isSensor = input.source === 'sensor';
+  const activeSource = useStore(motion.input, input => input.source);
+  const tilt = useStore(motion.input, input => (input.source === 'pad' ? input.tilt : null));
+  const isSensorSilent = useStore(
+    motion.input,
+    input => input.source === 'sensor' && !input.gravity,
+  );
   const sourceChoice = (
     <ChoiceGroup
       label="Tilt source"
       testId="rig-tilt-source"
       options={{pad: 'Pad', sensor: 'Sensor'}}
-      value={input.source === 'script' ? null : input.source}
+      value={activeSource === 'script' ? null : activeSource}
       onSelect={source =>
         motion.setInput(source === 'pad' ? {source, tilt: FLAT_TILT} : {source, gravity: null})
       }
@@ -38,13 +42,13 @@ export function TiltCard({motion}: {motion: RigMotion}): ReactElement {
         label="Tilt pad"
         testId="rig-tilt-pad"
         edgeLabels={{top: 'forward', right: 'right', bottom: 'back', left: 'left'}}
-        position={input.source === 'pad' ? convertTiltToPosition(input.tilt) : null}
+        position={tilt && convertTiltToPosition(tilt)}
         onMove={position => motion.setInput({source: 'pad', tilt: convertPositionToTilt(position)})}
       />
       <Note testId="rig-tilt-note">
-        {isSensor && !input.gravity
+        {isSensorSilent
           ? 'This browser has reported no orientation.'
-          : `Choose Motion, then ${isSensor ? 'tilt' : 'drag'}.`}
+          : `Choose Motion, then ${activeSource === 'sensor' ? 'tilt' : 'drag'}.`}
       </Note>
     </Card>
   );

@@ -14,7 +14,8 @@
   display: flex;
   flex-direction: column;
   height: 100%;
-  isolation: isolate;
+  /* As on a device, the app's layout never reaches the page around it. */
+  contain: strict;
 }
 
 .rig-status-bar,

@@ -33,6 +33,8 @@ body {
   gap: 10px;
   padding: 16px 20px 16px 4px;
   overflow-y: auto;
+  /* A layer of its own, so that the app's frames do not repaint the controls. */
+  will-change: transform;
 }
 
 .rig-surface {
