@@ -16,7 +16,8 @@ export const WASM_TOOLS: readonly Tool[] = [CLANG.command, 'wasm-ld-19'].map(com
     'clang-19 lld-19 wasi-libc libc++-19-dev-wasm32 libc++abi-19-dev-wasm32 libclang-rt-19-dev-wasm32',
 }));
 
-export const ENGINE_ARGUMENTS = ['-Ilibs/teyura-dsp/include', 'libs/teyura-dsp/src/teyura.cpp'];
+export const ENGINE_INCLUDE_FLAG = '-Ilibs/teyura-dsp/include';
+export const ENGINE_ARGUMENTS = [ENGINE_INCLUDE_FLAG, 'libs/teyura-dsp/src/teyura.cpp'];
 
 /** Without fused multiply-add, every platform rounds alike. */
 export const RELEASE_FLAGS = ['-std=c++20', '-O3', '-DNDEBUG', '-ffp-contract=off'];
@@ -29,6 +30,7 @@ export const NATIVE_RELEASE_FLAGS = [
 export const WASM_FLAGS = [
   '--target=wasm32-wasi',
   ...RELEASE_FLAGS,
+  '-flto',
   '-fno-exceptions',
   '-fno-rtti',
   '-msimd128',

@@ -1,5 +1,5 @@
 import {createConstant, createNoise, createSine, concatenateSignals} from '../signal/generators';
-import {measureMaxDifference, measurePeak} from '../signal/levels';
+import {measureMaxDifference, measurePeak, measureSecondDifference} from '../signal/levels';
 import {createEngine, renderMono} from './engineHarness';
 import {
   renderBandPass,
@@ -78,8 +78,9 @@ describe('the square tremolo', () => {
     'tremolo.rateHz': 5,
   });
   const gains = renderMono(engine, createConstant(0.5, 0.2)).map(sample => sample / 0.5);
-  const edgeStart = 4800 - 96;
-  const edgeEnd = 4800 + 96;
+  // The first frame of the LFO's negative half-cycle.
+  const edgeStart = 4801;
+  const edgeEnd = edgeStart + 192;
 
   test('falls along a 4 ms raised cosine', () => {
     const edge = gains.subarray(edgeStart, edgeEnd);
@@ -88,9 +89,21 @@ describe('the square tremolo', () => {
   });
 
   test('is flat between its edges', () => {
-    expect(measurePeak(gains.subarray(96, edgeStart).map(gain => 1 - gain))).toBeLessThan(1e-6);
-    expect(measurePeak(gains.subarray(edgeEnd, -96))).toBeLessThan(1e-6);
+    expect(measurePeak(gains.subarray(192, edgeStart).map(gain => 1 - gain))).toBeLessThan(1e-6);
+    expect(measurePeak(gains.subarray(edgeEnd))).toBeLessThan(1e-6);
   });
+
+  test.each([50, 100, 200, 1000])(
+    'does not click when its rate jumps %d frames after an edge starts',
+    frame => {
+      const values = {'tremolo.shape': 1, 'tremolo.depth': 1, 'tremolo.rateHz': 0.1};
+      const output = renderMono(createEngine('tremolo', values), createConstant(0.25, 0.1), {
+        events: [{frame, values: {'tremolo.rateHz': 20}}],
+      });
+      // A 4 ms raised cosine of this height has a second difference of 3.3e-5.
+      expect(measureSecondDifference(output)).toBeLessThan(4e-5);
+    },
+  );
 });
 
 test.each([0, 1])('tremolo shape %d is never louder than its input', shape => {

@@ -108,6 +108,16 @@ describe.each(EFFECT_TYPES)('%s', effect => {
     expect(measureMaxDifference(right, renderMono(createEngine(effect), noise))).toBe(0);
   });
 
+  test("continues the left channel's tail when stereo becomes mono", () => {
+    const silence = new Float32Array(noise.length);
+    const renderTail = tailInputs => {
+      const engine = createEngine(effect);
+      renderChannels(engine, [noise, silence]);
+      return renderChannels(engine, tailInputs, {blockSizes: [93]})[0];
+    };
+    expect(measureMaxDifference(renderTail([silence]), renderTail([silence, silence]))).toBe(0);
+  });
+
   test('sounds like a new engine at its set values after a reset', () => {
     const engine = createEngine(effect);
     renderMono(engine, createNoise(4, 0.101));

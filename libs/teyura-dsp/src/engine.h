@@ -25,7 +25,8 @@ class Engine {
   float getValue(uint32_t index) const { return mailbox_.load(index).value; }
 
   float getLiveValue(uint32_t index) const {
-    return smoothers_.isAudible(index) ? smoothers_.getLiveValue(index) : getValue(index);
+    return smoothers_.isAudible(index) ? smoothers_.getLiveValue(index, segmentOffset_)
+                                       : getValue(index);
   }
 
   void setInputMuted(bool isMuted) { isMuteRequested_.store(isMuted, std::memory_order_relaxed); }
@@ -49,7 +50,6 @@ class Engine {
     for (size_t frame = 0; frame < frameCount;) {
       frame += processWithinSegment(input + frame, output + frame, frameCount - frame);
     }
-    if (segmentOffset_ > 0) smoothers_.publishLiveValues(segmentOffset_);
     hasRendered_ = true;
   }
 
@@ -66,8 +66,10 @@ class Engine {
   }
 
   void applySetValues() {
-    if (!isInitialized_) reset();
-    if (mailbox_.hasChanges()) applyChanges(mailbox_.takeChanges());
+    if (!isInitialized_) [[unlikely]]
+      reset();
+    if (mailbox_.hasChanges()) [[unlikely]]
+      applyChanges(mailbox_.takeChanges());
   }
 
   [[gnu::noinline]] void applyChanges(ParameterMask changes) {
@@ -83,11 +85,12 @@ class Engine {
     }
   }
 
+  /// Before the first sample the mute jumps, because a fade would leak 20 ms of input.
   void applyMuteRequest() {
     const bool isMuted = isMuteRequested_.load(std::memory_order_relaxed);
-    if (!hasRendered_) {
+    if (!hasRendered_) [[unlikely]] {
       chain_.getMuteAmount().jumpTo(isMuted ? 1.0f : 0.0f);
-    } else if (isMuted != isMuted_) {
+    } else if (isMuted != isMuted_) [[unlikely]] {
       startSegment();
       chain_.getMuteAmount().fadeTo(isMuted ? 1.0f : 0.0f);
     }
@@ -105,7 +108,8 @@ class Engine {
     const bool wasFading = chain_.getRack().isFading();
     smoothers_.finishSegment(segmentOffset_);
     chain_.finishSegment(segmentOffset_);
-    if (wasFading) updateAudibleParameters();
+    if (wasFading) [[unlikely]]
+      updateAudibleParameters();
     segmentOffset_ = 0;
   }
 

@@ -38,26 +38,30 @@ class SignalChain {
     block_.frameCount = range.frameCount;
     float inputPeak = readBlock(input, block_);
     const bool isInputInRange = inputPeak <= kMaxInputLevel;
-    if (!isInputInRange) silenceNonFiniteSamples();
+    if (!isInputInRange) [[unlikely]]
+      silenceNonFiniteSamples();
 
     const bool isHostBypassAudible = !hostBypassAmount_.isSettledAt(0.0f);
-    if (isHostBypassAudible) unprocessed_ = block_;
+    if (isHostBypassAudible) [[unlikely]]
+      unprocessed_ = block_;
 
-    if (!isInputInRange || !parameters.isSettledAt<address::kInputGain>(0.0f)) {
+    if (!isInputInRange || !parameters.isSettledAt<address::kInputGain>(0.0f)) [[unlikely]] {
       applyInputGain(parameters.getCurve<address::kInputGain>(range));
       inputPeak = measurePeak(block_);
     }
     inputMeter_.recordPeak(inputPeak);
-    if (!muteAmount_.isSettledAt(0.0f)) applyMute();
+    if (!muteAmount_.isSettledAt(0.0f)) [[unlikely]]
+      applyMute();
 
-    if (inputPeak < kTinyLevel && inputPeak > 0.0f && !rack_.isDryAudible()) flushTinySamples();
+    if (inputPeak < kTinyLevel && inputPeak > 0.0f && !rack_.isDryAudible()) [[unlikely]]
+      flushTinySamples();
     rack_.process(block_, parameters);
 
     // Writing measures the peak at no extra cost, so the block is written first, and again only if
     // the limiter or the host bypass has to change it.
     const bool isFinal = !limiter_.isReducing() && !isHostBypassAudible;
     float outputPeak = isFinal ? writeBlock(block_, output) : 0.0f;
-    if (!isFinal || outputPeak > Limiter::kCeiling) {
+    if (!isFinal || outputPeak > Limiter::kCeiling) [[unlikely]] {
       limiter_.process(block_);
       if (isHostBypassAudible) applyHostBypass();
       outputPeak = writeBlock(block_, output);

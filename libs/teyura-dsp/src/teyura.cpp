@@ -21,8 +21,9 @@ namespace {
 constexpr double kMinSampleRate = 8000.0;
 constexpr double kMaxSampleRate = 384000.0;
 
-/// The flanger rings longest: 135 passes through at most 10.75 ms at full feedback.
-constexpr double kTailSeconds = 1.5;
+/// The 8-stage phaser rings longest. Full feedback lifts full scale to +26 dBFS, and from there to
+/// -60 dBFS takes 193 passes of 12.7 ms.
+constexpr double kTailSeconds = 2.5;
 
 }  // namespace
 

@@ -36,7 +36,8 @@ inline std::optional<ValidValue> validateValue(uint64_t address, float value) {
   const auto index = findParameterIndex(address);
   if (!index || std::isnan(value)) return std::nullopt;
   const ParameterInfo& parameter = kParameters[*index];
-  const float clamped = std::clamp(value, parameter.min, parameter.max);
+  // Limits that are copies, not references into the table, let the compiler omit the branches.
+  const float clamped = std::clamp(value, float{parameter.min}, float{parameter.max});
   return ValidValue{*index, isStepped(parameter) ? std::round(clamped) : clamped};
 }
 

@@ -18,6 +18,15 @@ struct Peaks {
   float output;
 };
 
+/// Decides on the render thread whether a host's valid event takes effect.
+class EventFilter {
+ public:
+  virtual bool acceptEvent(ValidValue target, double rampMs) = 0;
+
+ protected:
+  ~EventFilter() = default;
+};
+
 /// Runs the engine on a host's blocks and events.
 ///
 /// The engine exists only while resources are allocated, and only the render thread calls it. Other
@@ -25,21 +34,17 @@ struct Peaks {
 /// outlive each engine.
 class RenderKernel {
  public:
-  /// Storing the meters costs as much as rendering a short block, and they are read at only 60 Hz.
+  /// The meters are read at only 60 Hz, so short blocks need not all store them.
   static constexpr double kMeterIntervalMs = 5;
 
   RenderKernel();
 
   /// A host never runs these three concurrently. `allocate` returns false for an unsupported
   /// format. `render` applies the block's events even when it fails, so that no value is lost.
+  /// Without a `filter` it applies every valid event.
   bool allocate(const RenderFormat& format);
   void deallocate();
-  RenderStatus render(RenderBlock& block, RenderHost& host);
-
-  /// Render thread. Returns 0 without render resources.
-  double getDurationMs(uint32_t frameCount) const {
-    return engine_ ? 1000.0 * frameCount / format_.sampleRate : 0;
-  }
+  RenderStatus render(RenderBlock& block, RenderHost& host, EventFilter* filter = nullptr);
 
   /// Any thread, lock-free. Writes take effect at the start of the next block.
   void setTarget(ValidValue target, float smoothingMs);
@@ -62,11 +67,13 @@ class RenderKernel {
   /// `pendingMask_` has one bit for each parameter index, and then these two.
   static constexpr uint32_t kInputMuteBit = 1u << kParameterCount;
   static constexpr uint32_t kResetBit = 1u << (kParameterCount + 1);
+  static constexpr uint32_t kParameterBits = kInputMuteBit - 1;
 
   RenderStatus prepareBuffers(RenderBlock& block, RenderHost& host);
   bool pullInput(RenderHost& host, uint32_t frameCount);
   void applyPendingWrites();
-  void applyEvent(const ParameterEvent& event);
+  std::optional<ValidValue> filterEvent(const ParameterEvent& event, EventFilter* filter) const;
+  void startRamp(ValidValue target, uint32_t rampFrameCount);
   void processFrames(const RenderBlock& block, uint32_t startFrame, uint32_t endFrame);
   void storeMeters();
 
@@ -75,8 +82,12 @@ class RenderKernel {
   std::array<std::vector<float>, kMaxChannelCount> buffers_;
   /// The current block's input, in `buffers_` or in the host's memory.
   ChannelPointers inputs_{};
+  /// 0 without render resources.
+  double msPerFrame_ = 0;
   uint32_t meterIntervalFrames_ = 0;
   uint32_t unmeteredFrameCount_ = 0;
+  /// One bit for each index at which `liveValues_` has not reached the target.
+  uint32_t movingMask_ = 0;
 
   ParameterArray<std::atomic<Target>> targets_;
   std::atomic<bool> isInputMuted_ = false;

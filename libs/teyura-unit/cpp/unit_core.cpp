@@ -5,35 +5,24 @@
 namespace teyura::unit {
 
 /// Passes on only the events that are the host's own changes to parameters that it can see.
-class UnitCore::EchoFilter final : public RenderHost {
+class UnitCore::EchoFilter final : public EventFilter {
  public:
-  EchoFilter(UnitCore& core, RenderHost& host, double nowMs)
-      : core_(core), host_(host), nowMs_(nowMs) {}
+  EchoFilter(UnitCore& core, double nowMs) : core_(core), nowMs_(nowMs) {}
 
-  bool pullInput(ChannelPointers& inputs, uint32_t channelCount, uint32_t frameCount) override {
-    return host_.pullInput(inputs, channelCount, frameCount);
-  }
-
-  std::optional<ParameterEvent> takeEvent() override {
-    while (const auto event = host_.takeEvent()) {
-      const auto write = validateHostValue(event->address, event->value);
-      // An offline ramp takes no real time, so it must not hold off tilt after the bounce.
-      const double rampMs =
-          core_.isOffline_ ? 0 : core_.kernel_.getDurationMs(event->rampFrameCount);
-      if (write && core_.acceptHostWrite(*write, rampMs, nowMs_)) return event;
-    }
-    return std::nullopt;
+  bool acceptEvent(ValidValue target, double rampMs) override {
+    // An offline ramp takes no real time, so it must not hold off tilt after the bounce.
+    return isHostParameter(kParameters[target.index]) &&
+           core_.acceptHostWrite(target, core_.isOffline_ ? 0 : rampMs, nowMs_);
   }
 
  private:
   UnitCore& core_;
-  RenderHost& host_;
   double nowMs_;
 };
 
 RenderStatus UnitCore::render(RenderBlock& block, RenderHost& host, double nowMs) {
-  EchoFilter filter(*this, host, nowMs);
-  const RenderStatus status = kernel_.render(block, filter);
+  EchoFilter filter(*this, nowMs);
+  const RenderStatus status = kernel_.render(block, host, &filter);
   if (status == RenderStatus::kOk) renderTimeMs_.store(nowMs, std::memory_order_release);
   return status;
 }

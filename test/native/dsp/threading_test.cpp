@@ -8,7 +8,7 @@
 namespace teyura::testing {
 namespace {
 
-TEST_CASE("two threads may set and read everything while a third renders") {
+TEST_CASE("two threads may set and read values while a third renders") {
   const EngineHandle engine = createEngine(48000);
   std::atomic<bool> isRendering = true;
   std::atomic<int> outOfRangeCount = 0;
@@ -17,12 +17,10 @@ TEST_CASE("two threads may set and read everything while a third renders") {
       for (const ParameterInfo& parameter : kParameters) {
         const float value = parameter.min + position * (parameter.max - parameter.min);
         teyura_set(engine.get(), parameter.address, value, 100 * position);
-        const float liveValue = teyura_get_live_value(engine.get(), parameter.address);
-        if (!(liveValue >= parameter.min && liveValue <= parameter.max)) ++outOfRangeCount;
+        const float lastValue = teyura_get_value(engine.get(), parameter.address);
+        if (!(lastValue >= parameter.min && lastValue <= parameter.max)) ++outOfRangeCount;
       }
       teyura_set_input_muted(engine.get(), position < 0.3f);
-      teyura_take_input_peak(engine.get());
-      teyura_take_output_peak(engine.get());
       std::this_thread::yield();
     } while (isRendering);
   };

@@ -90,6 +90,17 @@ TEST_CASE_FIXTURE(DryRingModulator, "a ramp starts from a step on the same sampl
   CHECK(std::abs(host.unit.getLiveValue(kMix) - 0.75f) < 0.01f);
 }
 
+TEST_CASE_FIXTURE(DryRingModulator, "a live value that has settled follows a later write") {
+  host.lane = {{1000, kMix, 1, 100}};
+  host.render(9600);
+  REQUIRE(host.unit.getLiveValue(kMix) == 1);
+
+  host.unit.setValue(kMix, 0.25f, 10);
+  host.render(19200);
+
+  CHECK(host.unit.getLiveValue(kMix) == 0.25f);
+}
+
 TEST_CASE("automation sounds the same in any block size") {
   const auto renderInBlocks = [](uint32_t blockFrameCount) {
     DryRingModulator fixture;

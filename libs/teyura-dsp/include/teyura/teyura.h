@@ -31,6 +31,7 @@ void teyura_reset(TeyuraDsp* dsp);
 
 /// Render thread. `in` and `out` each point to `channels` (1 or 2) planar buffers of `frames`
 /// samples. Either output buffer may be either input buffer, and both inputs may be the same.
+/// `channels` may change between calls; mono continues the left channel.
 void teyura_process(TeyuraDsp* dsp, const float* const* in, float* const* out, uint32_t channels,
                     uint32_t frames);
 
@@ -42,11 +43,11 @@ void teyura_ramp(TeyuraDsp* dsp, uint32_t address, float target, uint32_t durati
 /// Any thread. The last value accepted by teyura_set or teyura_ramp, or 0 for an unknown address.
 float teyura_get_value(const TeyuraDsp* dsp, uint32_t address);
 
-/// Any thread. The smoothed value at the end of the last rendered block. Choices, booleans and the
-/// parameters of effects that are not sounding read as teyura_get_value does.
+/// Render thread. The smoothed value at the end of the last rendered block. Choices, booleans and
+/// the parameters of effects that are not sounding read as teyura_get_value does.
 float teyura_get_live_value(const TeyuraDsp* dsp, uint32_t address);
 
-/// Any thread. Each returns the largest linear magnitude since its previous call.
+/// Render thread. Each returns the largest linear magnitude since its previous call.
 float teyura_take_input_peak(TeyuraDsp* dsp);
 float teyura_take_output_peak(TeyuraDsp* dsp);
 
@@ -54,7 +55,8 @@ float teyura_take_output_peak(TeyuraDsp* dsp);
 /// first teyura_process or before teyura_reset, it holds from the first sample.
 void teyura_set_input_muted(TeyuraDsp* dsp, bool isMuted);
 
-/// The longest time that any setting rings after the input stops, until it is 60 dB down.
+/// The longest time that any setting rings above -60 dBFS after a full-scale input stops, at an
+/// input gain of 0 dB.
 double teyura_get_tail_seconds(void);
 
 #ifdef __cplusplus

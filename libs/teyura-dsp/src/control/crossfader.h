@@ -52,12 +52,7 @@ class Crossfader {
   }
 
   void finishSegment(size_t frameCount) {
-    if (!isFading()) return;
-    for (Branch& branch : branches_) {
-      branch.inputGain.finishSegment(frameCount);
-      branch.outputGain.finishSegment(frameCount);
-    }
-    if (branches_[selectedIndex_].outputGain.isSettledAt(1.0f)) jumpTo(selectedIndex_);
+    if (isFading()) advanceFades(frameCount);
   }
 
   bool isFading() const { return audibleMask_ != 1u << selectedIndex_; }
@@ -86,6 +81,14 @@ class Crossfader {
         block.store(frame, block.load(frame) + difference * branch.outputGain.load(block, frame));
       });
     });
+  }
+
+  [[gnu::noinline]] void advanceFades(size_t frameCount) {
+    for (Branch& branch : branches_) {
+      branch.inputGain.finishSegment(frameCount);
+      branch.outputGain.finishSegment(frameCount);
+    }
+    if (branches_[selectedIndex_].outputGain.isSettledAt(1.0f)) jumpTo(selectedIndex_);
   }
 
   uint32_t selectedIndex_ = 0;

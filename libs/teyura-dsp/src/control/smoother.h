@@ -54,7 +54,6 @@ class Smoother {
   }
 
   float getTarget() const { return target_[0]; }
-  float getSegmentStartValue() const { return (base_ + lag_)[0]; }
 
   void finishSegment(size_t frameCount, const DeclickResponse& declick) {
     lag_ = drive_ * driveResponse_->values[frameCount] + lag_ * declick.decay.values[frameCount];

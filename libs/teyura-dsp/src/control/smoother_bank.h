@@ -2,7 +2,6 @@
 
 #include <algorithm>
 #include <array>
-#include <atomic>
 
 #include "../core/audio_block.h"
 #include "parameter_mailbox.h"
@@ -23,7 +22,6 @@ class SmootherBank {
 
   void jumpTo(uint32_t index, float target) {
     smoothers_[index].jumpTo(target);
-    liveValues_[index].store(target, std::memory_order_relaxed);
     movingMask_ &= ~(1u << index);
   }
 
@@ -43,7 +41,7 @@ class SmootherBank {
   void setAudibleParameters(ParameterMask mask) {
     forEachBit(movingMask_ & ~mask,
                [&](uint32_t index) { jumpTo(index, smoothers_[index].getTarget()); });
-    audibleMask_.store(mask & ~kDiscreteParameters, std::memory_order_release);
+    audibleMask_ = mask & ~kDiscreteParameters;
   }
 
   template <uint32_t Address>
@@ -65,33 +63,22 @@ class SmootherBank {
       Smoother& smoother = smoothers_[index];
       smoother.finishSegment(frameCount, declick_);
       maxSegmentFrames_ = std::min(maxSegmentFrames_, smoother.getMaxSegmentFrames());
-      liveValues_[index].store(smoother.getSegmentStartValue(), std::memory_order_relaxed);
       if (smoother.hasArrived()) jumpTo(index, smoother.getTarget());
     });
   }
 
-  void publishLiveValues(size_t elapsedFrames) {
-    forEachBit(movingMask_, [&](uint32_t index) {
-      const float value = smoothers_[index].getCurve(elapsedFrames, declick_).getStartValue();
-      liveValues_[index].store(value, std::memory_order_relaxed);
-    });
-  }
+  /// False for a discrete parameter.
+  bool isAudible(uint32_t index) const { return hasBit(audibleMask_, index); }
 
-  /// Any thread. False for a discrete parameter.
-  bool isAudible(uint32_t index) const {
-    return hasBit(audibleMask_.load(std::memory_order_acquire), index);
-  }
-
-  /// Any thread. Clamped, because rounding can leave a value one step outside its range.
-  float getLiveValue(uint32_t index) const {
-    return clampToRange(index, liveValues_[index].load(std::memory_order_relaxed));
+  /// Clamped, because rounding can leave a value one step outside its range.
+  float getLiveValue(uint32_t index, size_t segmentOffset) const {
+    return clampToRange(index, smoothers_[index].getCurve(segmentOffset, declick_).getStartValue());
   }
 
  private:
   ParameterMask movingMask_ = 0;
-  std::atomic<ParameterMask> audibleMask_ = 0;
+  ParameterMask audibleMask_ = 0;
   size_t maxSegmentFrames_ = kSegmentFrames;
-  std::array<std::atomic<float>, kParameters.size()> liveValues_{};
   DeclickResponse declick_;
   std::array<Smoother, kParameters.size()> smoothers_;
 };

@@ -26,8 +26,8 @@ inline float copyAndMeasurePeak(InputChannels from, OutputChannels to, size_t fr
     while (frame + vectorCount * kLaneCount <= frameCount) {
       for (size_t vector = 0; vector < vectorCount; ++vector, frame += kLaneCount) {
         const Stereo4 frames{loadVector(from.left + frame), loadVector(from.right + frame)};
-        storeVector(to.left + frame, frames.left);
         storeVector(to.right + frame, frames.right);
+        storeVector(to.left + frame, frames.left);
         peak = maxMagnitude(peak, rectify(frames));
       }
     }
@@ -37,8 +37,8 @@ inline float copyAndMeasurePeak(InputChannels from, OutputChannels to, size_t fr
 #pragma GCC unroll 1
   for (; frame < frameCount; ++frame) {
     const Float4 channels{from.left[frame], from.right[frame]};
-    to.left[frame] = channels[0];
     to.right[frame] = channels[1];
+    to.left[frame] = channels[0];
     peak = maxMagnitude(peak, abs(channels));
   }
   return reduceMaxMagnitude(peak);
@@ -49,7 +49,8 @@ inline float readBlock(InputChannels input, AudioBlock& block) {
   return copyAndMeasurePeak(input, {block.left.values, block.right.values}, block.frameCount);
 }
 
-/// Writes `block` and returns its peak magnitude.
+/// Writes `block` and returns its peak magnitude. For mono both pointers are equal, and the left
+/// channel remains because it is stored last.
 inline float writeBlock(const AudioBlock& block, OutputChannels output) {
   return copyAndMeasurePeak({block.left.values, block.right.values}, output, block.frameCount);
 }
