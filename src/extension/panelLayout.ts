@@ -13,7 +13,7 @@ export interface PanelLayout extends Size {
 }
 
 /** The panel scrolls in a host that gives it less. */
-export const MIN_PANEL_SIZE: Size = {width: 320, height: 180};
+const MIN_PANEL_SIZE: Size = {width: 320, height: 180};
 
 /** The first that fits is used, or else `small`. */
 const MIN_SIZES: [Arrangement, Size][] = [

@@ -13,7 +13,7 @@ import type {ParamDefinition} from '@/types/effects';
 import type {GestureSource} from '@/types/gesture';
 import {MappingRangeEditor} from './MappingRangeEditor';
 
-export interface GestureEditorProps {
+interface GestureEditorProps {
   param: ParamDefinition;
   /** The modes whose sources are offered. Defaults to both. */
   modes?: readonly GestureMode[];

@@ -1,12 +1,12 @@
 import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View, type LayoutChangeEvent} from 'react-native';
+import {View, type LayoutChangeEvent, type ScrollView} from 'react-native';
 import {Sheet} from '@/components/ui/Sheet';
+import {SheetScrollView} from '@/components/ui/SheetScrollView';
 import {PARAMS_BY_EFFECT} from '@/config/effects';
 import {useSoundStore} from '@/hooks/useStores';
 import {SPACING} from '@/theme/metrics';
 import type {ParamKey} from '@/types/effects';
-import {LearnRow} from './LearnRow';
 import {ParameterCard} from './ParameterCard';
 
 interface ParameterSheetProps {
@@ -38,19 +38,13 @@ export function ParameterSheet({initialKey, onClose}: ParameterSheetProps): Reac
       subtitle={t('parameters.subtitle')}
       onClose={onClose}
       testID="parameter-sheet">
-      <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+      <SheetScrollView ref={scrollRef}>
         {PARAMS_BY_EFFECT[effect].map(param => (
           <View key={param.key} onLayout={param.key === initialKey ? scrollToCard : undefined}>
-            <ParameterCard param={param}>
-              <LearnRow label={t('parameters.midi')} target={{kind: 'param', target: param.key}} />
-            </ParameterCard>
+            <ParameterCard param={param} />
           </View>
         ))}
-      </ScrollView>
+      </SheetScrollView>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs},
-});

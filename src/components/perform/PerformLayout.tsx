@@ -63,7 +63,8 @@ function PhoneLandscapeLayout({onReadoutPress, onSavePreset}: LayoutProps): Reac
   );
 }
 
-function TabletPortraitLayout({onReadoutPress, onSavePreset}: LayoutProps): ReactElement {
+function TabletLayout({onReadoutPress, onSavePreset}: LayoutProps): ReactElement {
+  const isLandscape = useFormFactor() === 'tabletLandscape';
   return (
     <View style={tabletStyles.page}>
       <PerformHeader onSavePreset={onSavePreset} />
@@ -74,29 +75,16 @@ function TabletPortraitLayout({onReadoutPress, onSavePreset}: LayoutProps): Reac
           <Stage />
           <GestureControls style={tabletStyles.controls} />
         </View>
-        <Readouts variant="large" onPress={onReadoutPress} style={tabletStyles.readoutColumn} />
+        {isLandscape ? (
+          <View style={tabletStyles.valueColumn}>
+            <Readouts variant="large" onPress={onReadoutPress} style={tabletStyles.readoutRow} />
+            <ParameterGrid />
+          </View>
+        ) : (
+          <Readouts variant="large" onPress={onReadoutPress} style={tabletStyles.readoutColumn} />
+        )}
       </View>
-      <ParameterGrid />
-    </View>
-  );
-}
-
-function TabletLandscapeLayout({onReadoutPress, onSavePreset}: LayoutProps): ReactElement {
-  return (
-    <View style={tabletStyles.page}>
-      <PerformHeader onSavePreset={onSavePreset} />
-      <PerformBanners />
-      <EffectSelector size="large" />
-      <View style={tabletStyles.body}>
-        <View style={tabletStyles.column}>
-          <Stage />
-          <GestureControls style={tabletStyles.controls} />
-        </View>
-        <View style={tabletStyles.valueColumn}>
-          <Readouts variant="large" onPress={onReadoutPress} style={tabletStyles.readoutRow} />
-          <ParameterGrid />
-        </View>
-      </View>
+      {!isLandscape && <ParameterGrid />}
     </View>
   );
 }
@@ -104,8 +92,8 @@ function TabletLandscapeLayout({onReadoutPress, onSavePreset}: LayoutProps): Rea
 const LAYOUTS: Record<FormFactor, ComponentType<LayoutProps>> = {
   phonePortrait: PhonePortraitLayout,
   phoneLandscape: PhoneLandscapeLayout,
-  tabletPortrait: TabletPortraitLayout,
-  tabletLandscape: TabletLandscapeLayout,
+  tabletPortrait: TabletLayout,
+  tabletLandscape: TabletLayout,
 };
 
 export function PerformLayout(props: LayoutProps): ReactElement {

@@ -4,6 +4,7 @@ import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {ScreenTitle} from '@/components/ui/ScreenTitle';
 import {StorageBanner} from '@/components/ui/StorageBanner';
 import {useIsVisible} from '@/hooks/useIsVisible';
+import {useIsTablet} from '@/hooks/useRootSize';
 import {SPACING} from '@/theme/metrics';
 import {AudioBanner} from './AudioBanner';
 import {BypassButton} from './BypassButton';
@@ -19,13 +20,14 @@ interface StyleProps {
 
 export function PerformHeader({onSavePreset}: {onSavePreset(): void}): ReactElement {
   const {t} = useTranslation();
+  const saveLabel = useIsTablet() ? t('perform.preset.save') : undefined;
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
         <ScreenTitle>{t('perform.title')}</ScreenTitle>
         <PresetStatus />
       </View>
-      <SavePresetButton onPress={onSavePreset} />
+      <SavePresetButton label={saveLabel} onPress={onSavePreset} />
       <BypassButton />
     </View>
   );

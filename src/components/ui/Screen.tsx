@@ -2,10 +2,10 @@ import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useIsVisible} from '@/hooks/useIsVisible';
 import {useScreenInsets} from '@/hooks/useScreenInsets';
-import {COMPACT_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING} from '@/theme/metrics';
+import {MAX_CONTENT_WIDTH, SPACING} from '@/theme/metrics';
 import {ScreenTitle} from './ScreenTitle';
 import {StorageBanner} from './StorageBanner';
-import {Text} from './Text';
+import {Subtitle} from './Subtitle';
 
 interface ScreenProps {
   title: string;
@@ -32,14 +32,7 @@ export function Screen({
         <View style={[styles.column, styles.header]}>
           <View>
             <ScreenTitle>{title}</ScreenTitle>
-            {subtitle !== undefined && (
-              <Text
-                variant="caption"
-                color="textSecondary"
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-                {subtitle}
-              </Text>
-            )}
+            {subtitle !== undefined && <Subtitle>{subtitle}</Subtitle>}
           </View>
           {isVisible && <StorageBanner />}
         </View>

@@ -5,6 +5,7 @@ import {BypassButton} from '@/components/perform/BypassButton';
 import {EffectSelector} from '@/components/perform/EffectSelector';
 import {LevelMeter} from '@/components/perform/LevelMeter';
 import {PresetStatus} from '@/components/perform/PresetStatus';
+import {SavePresetButton} from '@/components/perform/SavePresetButton';
 import {Card} from '@/components/ui/Card';
 import {Text} from '@/components/ui/Text';
 import {SPACING} from '@/theme/metrics';
@@ -14,7 +15,6 @@ import type {PanelActions} from '../PanelActions';
 import {usePanelLayout} from '../panelLayout';
 import {PanelRow} from '../PanelRow';
 import {PresetList} from '../presets/PresetList';
-import {SaveButton} from '../presets/SaveButton';
 
 const MIN_WIDTH_WITH_SIDEBAR = 1000;
 
@@ -29,7 +29,7 @@ function Presets({onSavePreset}: Pick<PanelActions, 'onSavePreset'>): ReactEleme
           </Text>
           <PresetStatus />
         </View>
-        <SaveButton hasLabel onPress={onSavePreset} />
+        <SavePresetButton label={t('common.save')} onPress={onSavePreset} />
       </PanelRow>
       <PresetList />
     </View>

@@ -1,20 +1,20 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {BypassButton} from '@/components/perform/BypassButton';
+import {SavePresetButton} from '@/components/perform/SavePresetButton';
 import {FittedEffectSelector} from '../effect/FittedEffectSelector';
 import {ParametersCard} from '../effect/ParametersCard';
 import {MotionCard} from '../motion/MotionCard';
 import type {PanelActions} from '../PanelActions';
 import {PanelRow} from '../PanelRow';
 import {PresetsButton} from '../presets/PresetsButton';
-import {SaveButton} from '../presets/SaveButton';
 
 export function TallArrangement({onOpenPage, onSavePreset}: PanelActions): ReactElement {
   return (
     <>
       <PanelRow>
         <PresetsButton onPress={() => onOpenPage('presets')} style={styles.fill} />
-        <SaveButton onPress={onSavePreset} />
+        <SavePresetButton onPress={onSavePreset} />
         <BypassButton hasLabel={false} />
       </PanelRow>
       <PanelRow>

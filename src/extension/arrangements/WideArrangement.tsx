@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {BypassButton} from '@/components/perform/BypassButton';
+import {SavePresetButton} from '@/components/perform/SavePresetButton';
 import {FittedEffectSelector} from '../effect/FittedEffectSelector';
 import {ParametersCard} from '../effect/ParametersCard';
 import {MotionCard} from '../motion/MotionCard';
@@ -8,7 +9,6 @@ import type {PanelActions} from '../PanelActions';
 import {usePanelLayout} from '../panelLayout';
 import {PanelRow} from '../PanelRow';
 import {PresetsButton} from '../presets/PresetsButton';
-import {SaveButton} from '../presets/SaveButton';
 
 const MIN_WIDTH_WITH_BYPASS_LABEL = 840;
 
@@ -20,7 +20,7 @@ export function WideArrangement({onOpenPage, onSavePreset}: PanelActions): React
         <FittedEffectSelector size={isDense ? 'compact' : 'regular'} />
         <PanelRow style={styles.side}>
           <PresetsButton onPress={() => onOpenPage('presets')} style={styles.fill} />
-          <SaveButton onPress={onSavePreset} />
+          <SavePresetButton onPress={onSavePreset} />
           <BypassButton hasLabel={width >= MIN_WIDTH_WITH_BYPASS_LABEL} />
         </PanelRow>
       </PanelRow>

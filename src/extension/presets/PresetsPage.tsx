@@ -2,11 +2,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BypassButton} from '@/components/perform/BypassButton';
 import {PresetStatus} from '@/components/perform/PresetStatus';
+import {SavePresetButton} from '@/components/perform/SavePresetButton';
 import {PageHeader} from '../PageHeader';
 import type {PanelActions} from '../PanelActions';
 import {usePanelLayout} from '../panelLayout';
 import {PresetList} from './PresetList';
-import {SaveButton} from './SaveButton';
 
 export function PresetsPage({onClosePage, onSavePreset}: PanelActions): ReactElement {
   const {t} = useTranslation();
@@ -17,7 +17,10 @@ export function PresetsPage({onClosePage, onSavePreset}: PanelActions): ReactEle
         title={t('common.tabs.presets')}
         subtitle={<PresetStatus />}
         onClose={onClosePage}>
-        <SaveButton hasLabel={arrangement === 'wide'} onPress={onSavePreset} />
+        <SavePresetButton
+          label={arrangement === 'wide' ? t('common.save') : undefined}
+          onPress={onSavePreset}
+        />
         <BypassButton hasLabel={false} />
       </PageHeader>
       <PresetList />
