@@ -13,36 +13,33 @@ export interface Formatters {
 const MIN_GROUPED_VALUE = 10000;
 
 function createFormatters(language: Language): Formatters {
-  const createNumberFormats = (useGrouping: boolean): Intl.NumberFormat[] =>
-    [0, 1, 2].map(
-      digits =>
-        new Intl.NumberFormat(language, {
-          minimumFractionDigits: digits,
-          maximumFractionDigits: digits,
-          useGrouping,
-        }),
-    );
-  const groupedFormats = createNumberFormats(true);
-  const plainFormats = createNumberFormats(false);
-  const dateTimeFormat = new Intl.DateTimeFormat(language, {
-    year: 'numeric',
-    month: 'short',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: '2-digit',
-  });
+  let dateTimeFormat: Intl.DateTimeFormat | undefined;
   return {
     formatNumber(value, fractionDigits = 0) {
-      const formats = Math.abs(value) < MIN_GROUPED_VALUE ? plainFormats : groupedFormats;
+      if (Math.abs(value) >= MIN_GROUPED_VALUE) {
+        return value.toLocaleString(language, {
+          minimumFractionDigits: fractionDigits,
+          maximumFractionDigits: fractionDigits,
+        });
+      }
       // A small negative value would otherwise be written as "-0".
       const roundsToZero = Math.abs(value) < 0.5 / 10 ** fractionDigits;
-      return formats[fractionDigits].format(roundsToZero ? 0 : value);
+      // Both languages use a decimal point, so readouts avoid Intl, which is slow in Hermes.
+      return (roundsToZero ? 0 : value).toFixed(fractionDigits);
     },
-    formatDateTime: isoDate => dateTimeFormat.format(new Date(isoDate)),
+    formatDateTime(isoDate) {
+      dateTimeFormat ??= new Intl.DateTimeFormat(language, {
+        year: 'numeric',
+        month: 'short',
+        day: 'numeric',
+        hour: 'numeric',
+        minute: '2-digit',
+      });
+      return dateTimeFormat.format(new Date(isoDate));
+    },
   };
 }
 
-// Built once: constructing an Intl format is too slow for readouts that change 30 times a second.
 const FORMATTERS = {en: createFormatters('en'), ja: createFormatters('ja')};
 
 export function useFormatters(): Formatters {
