@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '@/components/ui/Button';
 import {Text} from '@/components/ui/Text';
-import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useAccessibilityFocus} from '@/hooks/useAccessibilityFocus';
 import {SPACING} from '@/theme/metrics';
 import {PanelRow} from './PanelRow';
 
@@ -17,7 +17,7 @@ interface PageHeaderProps {
 
 export function PageHeader({title, subtitle, onClose, children}: PageHeaderProps): ReactElement {
   const {t} = useTranslation();
-  useAnnouncement(title);
+  const headingRef = useAccessibilityFocus();
   return (
     <PanelRow>
       <Button
@@ -27,7 +27,7 @@ export function PageHeader({title, subtitle, onClose, children}: PageHeaderProps
         testID="panel-back"
       />
       <View style={styles.titles}>
-        <Text role="heading" variant="label" numberOfLines={1}>
+        <Text ref={headingRef} role="heading" variant="label" numberOfLines={1}>
           {title}
         </Text>
         {subtitle}

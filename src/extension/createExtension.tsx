@@ -21,7 +21,7 @@ export function createExtension(modules: ExtensionModules): ComponentType<Extens
     const stores = useStore(registry, state => state.storesByInstanceId.get(instanceId));
     return (
       stores && (
-        <UiRoot stores={stores} allowFontScaling={false}>
+        <UiRoot stores={stores} isPlugin>
           <Panel />
         </UiRoot>
       )

@@ -32,6 +32,8 @@ export function TabBar({state, navigation}: BottomTabBarProps): ReactElement {
   return (
     <View style={[styles.dock, isVertical ? styles.leftDock : styles.bottomDock, {[edge]: offset}]}>
       <View
+        // Flattening would move the tabs out of the view that has the tab bar trait.
+        collapsable={false}
         accessibilityRole={ROLES.bar}
         style={[styles.bar, isVertical ? styles.verticalBar : styles.horizontalBar]}>
         {state.routes.map((route, index) => {

@@ -1,4 +1,7 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {ScrollView, StyleSheet} from 'react-native';
+import {State} from 'react-native-gesture-handler';
+import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {createExtension} from '@/extension/createExtension';
 import {createFakeExtensionModules} from '../fakes/modules';
 
@@ -96,6 +99,47 @@ test('opening the list rereads the presets', () => {
   fireEvent.press(screen.getByTestId('open-presets'));
 
   expect(screen.getByText('No presets yet')).toBeOnTheScreen();
+});
+
+test('a drag that the system cancels still releases the parameter to the host', () => {
+  const {instance} = renderPanel();
+  fireEvent.press(screen.getByTestId('open-mappings'));
+  fireEvent(screen.getByTestId('mapping-grid'), 'layout', {nativeEvent: {layout: DEFAULT_SIZE}});
+
+  act(() =>
+    fireGestureHandler(getByGestureTestId('slider-tremolo.depth'), [
+      {state: State.BEGAN},
+      {state: State.ACTIVE},
+      {state: State.CANCELLED},
+    ]),
+  );
+
+  expect(instance.setParamTouched.mock.calls).toEqual([
+    ['tremolo.depth', true],
+    ['tremolo.depth', false],
+  ]);
+});
+
+test('no text scales, because the font scale is 0 in an extension', () => {
+  renderPanel();
+  resizePanel({width: 1180, height: 760});
+  fireEvent.press(screen.getByTestId('save-preset'));
+
+  const texts = [
+    ...screen.getAllByText(/./, {includeHiddenElements: true}),
+    screen.getByTestId('dialog-input'),
+  ];
+
+  expect(new Set(texts.map(text => text.props.allowFontScaling))).toEqual(new Set([false]));
+});
+
+test('the name dialog is at the top of the panel, which a keyboard covers last', () => {
+  renderPanel();
+
+  fireEvent.press(screen.getByTestId('save-preset'));
+
+  const {contentContainerStyle} = screen.getByTestId('dialog').findByType(ScrollView).props;
+  expect(StyleSheet.flatten(contentContainerStyle).justifyContent).toBe('flex-start');
 });
 
 test('a typed preset name survives the host resizing the panel', () => {

@@ -2,6 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {DEFAULT_PARAM_VALUES} from '@/config/effects';
 import {createFakeAppModules} from '../fakes/modules';
 import {tiltForward, UPRIGHT} from '../support/gestures';
+import {pressElements} from './pressElements';
 import {renderApp} from './renderApp';
 
 const RUNNING_ROUTE = {
@@ -14,17 +15,13 @@ const RUNNING_ROUTE = {
   bufferFrames: 128,
 };
 
-function pressElement(testId) {
-  return act(async () => fireEvent.press(screen.getByTestId(testId)));
-}
-
 function emitRoute(audio, changes) {
   act(() => audio.events.routeChange.emit({...RUNNING_ROUTE, ...changes}));
 }
 
 async function submitPresetName(name) {
   fireEvent.changeText(screen.getByTestId('dialog-input'), name);
-  await pressElement('dialog-confirm');
+  await pressElements('dialog-confirm');
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -41,7 +38,7 @@ describe('readouts', () => {
 
   test('follow gestures while the engine reports nothing', async () => {
     const {motion} = await renderApp();
-    await pressElement('mode-motion');
+    await pressElements('mode-motion');
 
     act(() => motion.replayGravity(UPRIGHT, 1000));
     act(() => motion.replayGravity(tiltForward(50), 200));
@@ -55,7 +52,7 @@ describe('a hidden Perform tab', () => {
     const {audio} = await renderApp();
     expect(audio.events.level.countListeners()).toBeGreaterThan(0);
 
-    await pressElement('tab-midi');
+    await pressElements('tab-midi');
 
     expect(audio.events.level.countListeners()).toBe(0);
   });
@@ -63,7 +60,7 @@ describe('a hidden Perform tab', () => {
   test('lets the screen sleep', async () => {
     const {system} = await renderApp();
 
-    await pressElement('tab-midi');
+    await pressElements('tab-midi');
 
     expect(system.setKeepAwake.mock.calls).toEqual([[true], [false]]);
   });
@@ -104,11 +101,11 @@ describe('banners', () => {
 describe('saving a preset', () => {
   test('stores the sound as it was at the tap', async () => {
     const {motion, storage} = await renderApp();
-    await pressElement('mode-motion');
+    await pressElements('mode-motion');
     act(() => motion.replayGravity(UPRIGHT, 1000));
     act(() => motion.replayGravity(tiltForward(50), 100));
 
-    await pressElement('save-preset');
+    await pressElements('save-preset');
     act(() => motion.replayGravity(UPRIGHT, 100));
     await submitPresetName('Fast');
 
@@ -120,7 +117,7 @@ describe('saving a preset', () => {
     ['あ'.repeat(41), 'Use 40 characters or fewer.'],
   ])('rejects the name "%s" beside the field', async (name, expectedError) => {
     await renderApp();
-    await pressElement('save-preset');
+    await pressElements('save-preset');
 
     await submitPresetName(name);
 
@@ -129,24 +126,24 @@ describe('saving a preset', () => {
 
   test('keeps the typed name through a rotation', async () => {
     await renderApp();
-    await pressElement('save-preset');
+    await pressElements('save-preset');
     fireEvent.changeText(screen.getByTestId('dialog-input'), 'Lead');
 
     fireEvent(screen.getByTestId('ui-root'), 'layout', {
       nativeEvent: {layout: {width: 667, height: 375}},
     });
-    await pressElement('dialog-confirm');
+    await pressElements('dialog-confirm');
 
     expect(screen.getByTestId('preset-name')).toHaveTextContent('Lead');
   });
 
   test('marks the preset as edited after a change', async () => {
     await renderApp();
-    await pressElement('save-preset');
+    await pressElements('save-preset');
     await submitPresetName('Lead');
     expect(screen.queryByText('Edited')).toBeNull();
 
-    await pressElement('effect-phaser');
+    await pressElements('effect-phaser');
 
     expect(screen.getByText('Edited')).toBeOnTheScreen();
   });
@@ -154,11 +151,14 @@ describe('saving a preset', () => {
 
 test('gestures still reach the engine after a render error', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
-  const {audio, motion} = await renderApp();
-  await pressElement('mode-motion');
+  const {audio, motion, system} = await renderApp();
+  await pressElements('mode-motion');
   act(() => motion.replayGravity(UPRIGHT, 1000));
 
-  act(() => audio.events.routeChange.emit(null));
+  system.getAppVersion = () => {
+    throw new Error('Render failure');
+  };
+  await pressElements('tab-settings');
   act(() => motion.replayGravity(tiltForward(50), 100));
 
   expect(screen.getByTestId('render-error')).toBeOnTheScreen();
@@ -172,6 +172,6 @@ test('Motion is disabled with a note when there is no sensor', async () => {
 
   await renderApp(modules);
 
-  expect(screen.getByRole('radio', {name: 'Motion'})).toBeDisabled();
+  expect(screen.getByRole('button', {name: 'Motion'})).toBeDisabled();
   expect(screen.getByText(/No motion sensor/)).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {TextInput} from 'react-native';
 import {pressElements} from './pressElements';
 import {renderApp} from './renderApp';
 
@@ -43,4 +44,13 @@ test('selecting the tab shows what the plug-in has written', async () => {
   await pressElements('tab-presets');
 
   expect(screen.getByTestId('preset-row-name')).toHaveTextContent('From a host');
+});
+
+test('renaming focuses the field by command, which selects the old name on iOS', async () => {
+  await renderListWithPreset('Wah lead');
+  const focusInput = jest.mocked(TextInput.prototype.focus).mockClear();
+
+  performAccessibilityAction('rename');
+
+  expect(focusInput).toHaveBeenCalledTimes(1);
 });

@@ -52,7 +52,7 @@ test('a buffer size other than the requested one is shown with a note', async ()
     });
   });
 
-  expect(screen.getByTestId('bufferFrames-128')).toBeChecked();
+  expect(screen.getByTestId('bufferFrames-128')).toBeSelected();
   expect(screen.getByTestId('granted-buffer')).toHaveTextContent('470 frames');
   expect(screen.getByText('The system chose another size.')).toBeOnTheScreen();
 });

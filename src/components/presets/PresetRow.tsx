@@ -103,7 +103,6 @@ export const PresetRow = memo(function SwipeableRow({
         icon="more-horizontal"
         variant="plain"
         aria-label={`${t('presets.showActions')}, ${preset.name}`}
-        aria-expanded={isOpen}
         onPress={openActions}
         testID="preset-actions"
         style={styles.actionsButton}

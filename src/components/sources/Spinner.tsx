@@ -8,7 +8,8 @@ export function Spinner({style}: {style?: StyleProp<ViewStyle>}): ReactElement {
   const colors = useColors();
   return (
     <ActivityIndicator
-      aria-label={t('sources.instrument.loading')}
+      // ActivityIndicator does not translate `aria-label` for iOS.
+      accessibilityLabel={t('sources.instrument.loading')}
       color={colors.textSecondary}
       style={style}
     />

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {RADIUS} from '@/theme/metrics';
 import {createThemedStyles} from '@/theme/useColors';
+import {getChoiceProps} from './getChoiceProps';
 import {Icon, type IconName} from './Icon';
 import {Row} from './Row';
 
@@ -22,8 +23,7 @@ export function ChoiceRow({isSelected, ...props}: ChoiceRowProps): ReactElement 
   const styles = useStyles();
   return (
     <Row
-      role="radio"
-      aria-checked={isSelected}
+      {...getChoiceProps(isSelected)}
       trailing={
         <View style={[styles.mark, isSelected && styles.selectedMark]}>
           {isSelected && <Icon name="check" size={16} color="textInverse" />}

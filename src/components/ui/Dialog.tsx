@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useAccessibilityFocus} from '@/hooks/useAccessibilityFocus';
 import {SPACING} from '@/theme/metrics';
 import {DialogButtons, type DialogButtonsProps} from './DialogButtons';
 import {DialogFrame} from './DialogFrame';
@@ -11,17 +11,23 @@ interface DialogProps extends DialogButtonsProps {
   message: string;
 }
 
+function DialogTexts({title, message}: Pick<DialogProps, 'title' | 'message'>): ReactElement {
+  const headingRef = useAccessibilityFocus();
+  return (
+    <View style={styles.texts}>
+      <Text ref={headingRef} role="heading" variant="heading">
+        {title}
+      </Text>
+      <Text color="textSecondary">{message}</Text>
+    </View>
+  );
+}
+
 /** Asks for confirmation for as long as it is mounted. */
 export function Dialog({title, message, ...buttonProps}: DialogProps): ReactElement {
-  useAnnouncement(title);
   return (
     <DialogFrame title={title} onCancel={buttonProps.onCancel}>
-      <View style={styles.texts}>
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        <Text color="textSecondary">{message}</Text>
-      </View>
+      <DialogTexts title={title} message={message} />
       <DialogButtons {...buttonProps} />
     </DialogFrame>
   );

@@ -38,6 +38,6 @@ export function DialogButtons({
 }
 
 const styles = StyleSheet.create({
-  buttons: {flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   button: {flexGrow: 1, minWidth: 96},
 });

@@ -3,12 +3,13 @@ import {View, type StyleProp, type ViewStyle} from 'react-native';
 import type {TextColor} from '@/theme/colors';
 import {COMPACT_FONT_SCALE, RADIUS, SPACING} from '@/theme/metrics';
 import {createThemedStyles} from '@/theme/useColors';
+import {getChoiceProps} from './getChoiceProps';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 const SELECTION_INSET = 2;
 
-export interface SegmentOption<Value> {
+interface SegmentOption<Value> {
   value: Value;
   label: string;
   /** Replaces `label` for VoiceOver. */
@@ -59,9 +60,10 @@ export function SegmentedControl<Value extends string | number>({
         return (
           <Touchable
             key={option.value}
-            role="radio"
+            {...getChoiceProps(isSelected)}
             aria-label={option.accessibilityLabel ?? option.label}
-            aria-checked={isSelected}
+            // VoiceOver does not read the label of the group.
+            accessibilityHint={label}
             disabled={option.disabled}
             testID={option.testID}
             onPress={() => onChange(option.value)}

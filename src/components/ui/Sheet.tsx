@@ -4,17 +4,25 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
-import {createContext, useContext, useMemo, type ReactElement, type ReactNode} from 'react';
+import {
+  createContext,
+  useContext,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useAccessibilityFocus} from '@/hooks/useAccessibilityFocus';
 import {useFormFactor, useRootSize} from '@/hooks/useRootSize';
 import {COMPACT_FONT_SCALE, MAX_CONTENT_WIDTH, RADIUS, SPACING} from '@/theme/metrics';
 import {createThemedStyles} from '@/theme/useColors';
 import {Button} from './Button';
 import {getCardStyle} from './Card';
 import {Overlay} from './Overlay';
+import {Subtitle} from './Subtitle';
 import {Text} from './Text';
 
 const MIN_HEADER_HEIGHT = 68;
@@ -34,12 +42,16 @@ interface SheetProps extends SheetTitles {
 }
 
 // The library takes the header as a component type, and passes it no props of ours.
-const SheetTitlesContext = createContext<SheetTitles>({title: ''});
+const SheetHeaderContext = createContext<SheetTitles & {isOpen: boolean}>({
+  title: '',
+  isOpen: false,
+});
 
 function SheetHeader(): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {title, subtitle} = useContext(SheetTitlesContext);
+  const {title, subtitle, isOpen} = useContext(SheetHeaderContext);
+  const headingRef = useAccessibilityFocus(isOpen);
   const {close} = useBottomSheet();
   return (
     <View style={styles.header}>
@@ -47,20 +59,14 @@ function SheetHeader(): ReactElement {
       <View style={styles.headerLine}>
         <View style={styles.fill}>
           <Text
+            ref={headingRef}
             role="heading"
             variant="heading"
             numberOfLines={2}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {title}
           </Text>
-          {subtitle !== undefined && (
-            <Text
-              variant="caption"
-              color="textSecondary"
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-              {subtitle}
-            </Text>
-          )}
+          {subtitle !== undefined && <Subtitle>{subtitle}</Subtitle>}
         </View>
         <Button label={t('common.done')} onPress={() => close()} testID="sheet-close" />
       </View>
@@ -109,12 +115,12 @@ export function Sheet({
     maxHeight: sheetHeight - MIN_HEADER_HEIGHT,
     paddingBottom: safeArea.bottom,
   };
-  const titles = useMemo(() => ({title, subtitle}), [title, subtitle]);
+  const [isOpen, setOpen] = useState(false);
+  const header = useMemo(() => ({title, subtitle, isOpen}), [title, subtitle, isOpen]);
   const marginHorizontal = Math.max((width - maxWidth) / 2, safeArea.left, safeArea.right);
-  useAnnouncement(title);
   return (
     <Overlay layer="sheet" label={title} onEscape={onClose} testID={testID}>
-      <SheetTitlesContext value={titles}>
+      <SheetHeaderContext value={header}>
         <BottomSheet
           snapPoints={snapPoints}
           enableDynamicSizing={false}
@@ -127,11 +133,12 @@ export function Sheet({
           handleComponent={SheetHeader}
           backgroundComponent={SheetBackground}
           backdropComponent={SheetBackdrop}
+          onChange={index => setOpen(index === 0)}
           onClose={onClose}
           style={{marginHorizontal}}>
           <View style={[styles.fill, contentBounds]}>{children}</View>
         </BottomSheet>
-      </SheetTitlesContext>
+      </SheetHeaderContext>
     </Overlay>
   );
 }

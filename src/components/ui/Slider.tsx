@@ -1,4 +1,5 @@
-import {useState, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View, type AccessibilityActionEvent} from 'react-native';
 import {useStableCallback} from '@/hooks/useStableCallback';
 import {clamp, rescaleToUnit} from '@/services/math';
@@ -8,7 +9,7 @@ import {SliderTouchArea} from './SliderTouchArea';
 
 const THUMB_SIZE = 26;
 const TRACK_HEIGHT = 6;
-const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+const ACTION_NAMES = ['increment', 'decrement'] as const;
 /** The number of VoiceOver swipes from one end to the other, unless `step` is coarser. */
 const ACCESSIBILITY_STEP_COUNT = 20;
 
@@ -39,8 +40,14 @@ export function Slider({
   fillColor,
   testID,
 }: SliderProps): ReactElement {
+  const {t} = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  // iOS lists each action in the VoiceOver rotor, by its English name if it has no label.
+  const actions = useMemo(
+    () => ACTION_NAMES.map(name => ({name, label: t(`common.${name}`)})),
+    [t],
+  );
   // The thumb follows the finger directly, because `value` may come back through the engine.
   const [dragValue, setDragValue] = useState<number | null>(null);
   const percent = 100 * rescaleToUnit(dragValue ?? value, min, max);
@@ -77,7 +84,7 @@ export function Slider({
       aria-valuemax={100}
       aria-valuenow={Math.round(percent)}
       aria-valuetext={valueText}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      accessibilityActions={actions}
       onAccessibilityAction={handleAccessibilityAction}
       testID={testID}
       style={styles.slider}>
@@ -94,6 +101,7 @@ export function Slider({
         onStart={handleStart}
         onMove={handleMove}
         onEnd={handleEnd}
+        testID={testID}
       />
     </View>
   );

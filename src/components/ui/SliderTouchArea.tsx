@@ -20,6 +20,8 @@ interface SliderTouchAreaProps {
   /** `position` is 0 to 1. */
   onMove(position: number): void;
   onEnd(): void;
+  /** Identifies the drag gesture. */
+  testID?: string;
 }
 
 /** Memoised, so that a moving value does not reconfigure the native gesture recognisers. */
@@ -28,6 +30,7 @@ export const SliderTouchArea = memo(function TouchArea({
   onStart,
   onMove,
   onEnd,
+  testID,
 }: SliderTouchAreaProps): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
   const isTouchedRef = useRef(false);
@@ -48,6 +51,7 @@ export const SliderTouchArea = memo(function TouchArea({
   };
 
   const pan = usePanGesture({
+    testID,
     disableReanimated: true,
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     failOffsetY: [-SCROLL_THRESHOLD, SCROLL_THRESHOLD],

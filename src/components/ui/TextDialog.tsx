@@ -1,12 +1,13 @@
-import {useContext, useRef, useState, type ReactElement} from 'react';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {TextInput, View} from 'react-native';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useIsPlugin} from '@/hooks/useIsPlugin';
 import {MIN_TARGET_SIZE, RADIUS, SPACING} from '@/theme/metrics';
 import {TYPOGRAPHY} from '@/theme/typography';
 import {createThemedStyles, useColors} from '@/theme/useColors';
 import {DialogButtons} from './DialogButtons';
 import {DialogFrame, useIsDialogCompact} from './DialogFrame';
-import {FontScalingContext, MAX_FONT_SCALE, Text} from './Text';
+import {MAX_FONT_SCALE, Text} from './Text';
 
 interface TextDialogProps {
   title: string;
@@ -31,11 +32,14 @@ function TextForm({
   const styles = useStyles();
   const colors = useColors();
   const isCompact = useIsDialogCompact();
-  const allowFontScaling = useContext(FontScalingContext);
+  const allowFontScaling = !useIsPlugin();
+  const inputRef = useRef<TextInput>(null);
   // The field is uncontrolled and has no `maxLength`: either would break Japanese composition.
   const textRef = useRef(initialText);
   const [error, setError] = useState<string | null>(null);
   useAnnouncement(error);
+  // On iOS, `selectTextOnFocus` applies to `focus()` but not to `autoFocus`.
+  useEffect(() => inputRef.current?.focus(), []);
 
   function handleChangeText(text: string): void {
     textRef.current = text;
@@ -66,11 +70,11 @@ function TextForm({
         </View>
         <View style={isCompact ? styles.compactControls : styles.controls}>
           <TextInput
+            ref={inputRef}
             aria-label={fieldLabel}
             defaultValue={initialText}
             placeholder={placeholder}
             placeholderTextColor={colors.textSecondary}
-            autoFocus
             selectTextOnFocus
             returnKeyType="done"
             submitBehavior="submit"
@@ -85,7 +89,9 @@ function TextForm({
               error !== null && styles.invalidInput,
             ]}
           />
-          <DialogButtons confirmLabel={confirmLabel} onConfirm={submitText} onCancel={onCancel} />
+          <View style={isCompact && styles.compactButtons}>
+            <DialogButtons confirmLabel={confirmLabel} onConfirm={submitText} onCancel={onCancel} />
+          </View>
         </View>
       </View>
     </>
@@ -121,6 +127,8 @@ const useStyles = createThemedStyles(colors => ({
     color: colors.text,
     fontSize: TYPOGRAPHY.label.fontSize,
   },
-  compactInput: {flexGrow: 8, flexBasis: 200},
+  compactInput: {flexGrow: 8, width: 200},
+  // Without a basis, Yoga gives the growing buttons the row's whole width, and wraps them.
+  compactButtons: {flexGrow: 1, flexBasis: 232},
   invalidInput: {borderColor: colors.danger},
 }));

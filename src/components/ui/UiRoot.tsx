@@ -1,6 +1,7 @@
 import {useMemo, type PropsWithChildren, type ReactElement} from 'react';
 import {useColorScheme, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {IsPluginContext} from '@/hooks/useIsPlugin';
 import {createLevelFeed, LevelFeedContext} from '@/hooks/useLevels';
 import {useMeasuredSize} from '@/hooks/useMeasuredSize';
 import {RootSizeContext} from '@/hooks/useRootSize';
@@ -10,11 +11,10 @@ import type {CoreStores} from '@/store/CoreStores';
 import {ColorSchemeContext, createThemedStyles} from '@/theme/useColors';
 import {ErrorBoundary} from './ErrorBoundary';
 import {OverlayLayers} from './Overlay';
-import {FontScalingContext} from './Text';
 
 interface UiRootProps extends PropsWithChildren {
   stores: CoreStores;
-  allowFontScaling?: boolean;
+  isPlugin?: boolean;
 }
 
 function StoresProvider({stores, children}: PropsWithChildren<{stores: CoreStores}>): ReactElement {
@@ -37,12 +37,12 @@ function MeasuredRoot({children}: PropsWithChildren): ReactElement {
 }
 
 /** Provides all that the shared components need, for the app and for each plug-in panel. */
-export function UiRoot({stores, allowFontScaling = true, children}: UiRootProps): ReactElement {
+export function UiRoot({stores, isPlugin = false, children}: UiRootProps): ReactElement {
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <StoresProvider stores={stores}>
       <ColorSchemeContext value={colorScheme}>
-        <FontScalingContext value={allowFontScaling}>
+        <IsPluginContext value={isPlugin}>
           <LanguageProvider>
             <GestureHandlerRootView>
               <MeasuredRoot>
@@ -52,7 +52,7 @@ export function UiRoot({stores, allowFontScaling = true, children}: UiRootProps)
               </MeasuredRoot>
             </GestureHandlerRootView>
           </LanguageProvider>
-        </FontScalingContext>
+        </IsPluginContext>
       </ColorSchemeContext>
     </StoresProvider>
   );

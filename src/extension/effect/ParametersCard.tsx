@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'space-evenly',
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
     padding: SPACING.sm,
     // The empty part of the last slider's touch target is padding enough.

@@ -61,7 +61,7 @@ export function MotionControls({
       <TiltDisplay size={displaySize} />
       <View style={[isRow ? styles.fill : styles.stretch, {height: buttonsHeight, gap}]}>
         {hasMappingsRow && <MappingsButton onPress={onOpenMappings} />}
-        <View style={[styles.fill, styles.row, {gap}]}>
+        <View style={[styles.buttonRow, {gap}]}>
           <CenterButton hasLabel={hasLabels} style={styles.fill} />
           <HoldButton hasLabel={hasLabels} style={styles.fill} />
           {hasMappingsIcon && (
@@ -74,7 +74,7 @@ export function MotionControls({
             />
           )}
         </View>
-        <ModeSwitch isCameraAvailable={false} style={styles.fill} />
+        <ModeSwitch isCameraAvailable={false} style={styles.buttonRow} />
       </View>
     </View>
   );
@@ -85,5 +85,7 @@ const styles = StyleSheet.create({
   controls: {...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center'},
   row: {flexDirection: 'row'},
   fill: {flex: 1},
+  // Yoga adds the free space to each row's minimum, so equal rows need equal minimums.
+  buttonRow: {flex: 1, minHeight: MIN_TARGET_SIZE, flexDirection: 'row'},
   stretch: {alignSelf: 'stretch'},
 });

@@ -6,6 +6,7 @@ import {EffectGlyph} from '@/components/perform/EffectGlyph';
 import {StageMessage} from '@/components/perform/StageMessage';
 import {Card} from '@/components/ui/Card';
 import {Divider} from '@/components/ui/Divider';
+import {getChoiceProps} from '@/components/ui/getChoiceProps';
 import {Icon} from '@/components/ui/Icon';
 import {Text} from '@/components/ui/Text';
 import {Touchable} from '@/components/ui/Touchable';
@@ -24,8 +25,7 @@ function PresetRow({preset}: {preset: Preset}): ReactElement {
   const loadPreset = usePresetStore(state => state.loadPreset);
   return (
     <Touchable
-      role="radio"
-      aria-checked={isLoaded}
+      {...getChoiceProps(isLoaded)}
       onPress={() => loadPreset(preset.id)}
       testID="preset-row"
       style={styles.row}>

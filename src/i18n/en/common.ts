@@ -4,6 +4,8 @@ export const common = {
   save: 'Save',
   dismiss: 'Dismiss',
   retry: 'Try again',
+  increment: 'Increase',
+  decrement: 'Decrease',
   openSystemSettings: 'Open Settings',
   tabs: {
     perform: 'Perform',

@@ -6,6 +6,8 @@ export const common: typeof english = {
   save: '保存',
   dismiss: '閉じる',
   retry: '再試行',
+  increment: '上げる',
+  decrement: '下げる',
   openSystemSettings: '設定を開く',
   tabs: {
     perform: '演奏',
@@ -22,7 +24,7 @@ export const common: typeof english = {
   storageFault: {
     writeFailed: {
       title: '変更を保存できませんでした',
-      message: '終了するまでは有効です。空き容量を確認してください。',
+      message: 'アプリ終了までは有効です。空き容量を確認してください。',
       action: '再試行',
     },
     unreadable: {

@@ -12,6 +12,6 @@ export const panel: typeof english = {
   unmappedHint: '前後か左右を選ぶと、\n傾きで操作できます。',
   presets: {
     openHint: 'プリセットの一覧を開きます',
-    empty: {title: 'プリセットはまだありません', hint: 'ここかTeyuraアプリで保存できます。'},
+    empty: {title: 'プリセットはまだありません', hint: 'この画面かTeyuraアプリで保存できます。'},
   },
 };

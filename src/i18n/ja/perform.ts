@@ -42,11 +42,11 @@ export const perform: typeof english = {
     bubble: 'センターからの傾き',
     center: 'センター',
     centerHint: '現在の角度をセンターにします',
-    waiting: '静止してください…',
+    waiting: '動かさないでください…',
     unavailable: {
       title: 'モーションセンサーがありません',
       note: 'センサーがないため、モーションは使えません',
-      hint: '傾きを読み取れないため、モーションは使用できません。',
+      hint: '傾きを読み取れないため、モーションは使えません。',
     },
   },
   banners: {
