@@ -13,6 +13,8 @@ module.exports = {
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/test/components/**/*.test.{ts,tsx}'],
       resolver: 'react-native-reanimated/jest/resolver',
+      // Metro bundles its ES modules. In its CommonJS build, worklets capture all of react-native.
+      moduleNameMapper: {'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/lib/module'},
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       transformIgnorePatterns: [
         'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@shopify))',

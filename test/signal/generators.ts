@@ -1,7 +1,7 @@
 export const SAMPLE_RATE = 48000;
 
 /** Samples `getSample(timeSeconds)`. */
-export function createSignal(
+function createSignal(
   seconds: number,
   getSample: (timeSeconds: number) => number,
   sampleRate = SAMPLE_RATE,

@@ -2,7 +2,7 @@ import type {MidiSource, MidiTransport} from '@/types/midi';
 import type {NativeMidiSource} from './NativeTeyuraAudio';
 
 /** Enabling this id opens the network session, whose messages then carry it. */
-export const NETWORK_SOURCE: MidiSource = {id: 'network', name: 'RTP-MIDI', transport: 'network'};
+const NETWORK_SOURCE: MidiSource = {id: 'network', name: 'RTP-MIDI', transport: 'network'};
 
 function getTransport({id, driverOwner}: NativeMidiSource): MidiTransport {
   if (id === NETWORK_SOURCE.id || /(RTP|Network)Driver/.test(driverOwner)) {

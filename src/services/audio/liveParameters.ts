@@ -9,7 +9,7 @@ import {clamp} from '../math';
 import {mapControlPosition} from './parameterScale';
 
 /** How long touch, MIDI or host automation suspends gesture control of a parameter. */
-export const PRIORITY_DURATION_MS = 2000;
+const PRIORITY_DURATION_MS = 2000;
 
 /** The part of a plug-in instance that the app's own engine has no use for. */
 export type HostAutomation = Pick<

@@ -13,6 +13,10 @@ function isExponential(param: ParamDefinition): boolean {
   return param.unit === 'hertz';
 }
 
+function clampRange(param: ParamDefinition, range: ValueRange): [number, number] {
+  return [clamp(range.min, param.min, param.max), clamp(range.max, param.min, param.max)];
+}
+
 /** Limits `value` to the parameter's range, and rounds a choice to its index. */
 export function constrainValue(param: ParamDefinition, value: number): number {
   return clamp(param.choices ? Math.round(value) : value, param.min, param.max);
@@ -27,8 +31,7 @@ export function interpolateValue(
   position: number,
   range: ValueRange = param,
 ): number {
-  const start = clamp(range.min, param.min, param.max);
-  const end = clamp(range.max, param.min, param.max);
+  const [start, end] = clampRange(param, range);
   const value = isExponential(param)
     ? start * (end / start) ** position
     : start + position * (end - start);
@@ -41,8 +44,7 @@ export function getValuePosition(
   value: number,
   range: ValueRange = param,
 ): number {
-  const start = clamp(range.min, param.min, param.max);
-  const end = clamp(range.max, param.min, param.max);
+  const [start, end] = clampRange(param, range);
   if (start === end) {
     return 0.5;
   }

@@ -43,7 +43,7 @@ export function isGravityValid(gravity: Vector3): boolean {
 }
 
 /** Pitch is 0 flat and -90 upright; roll is 90 with the right edge down. */
-export function createMotionFrame({timestamp, x, y, z}: GravitySample): MotionFrame {
+function createMotionFrame({timestamp, x, y, z}: GravitySample): MotionFrame {
   return {
     timestamp,
     pitchDeg: Math.atan2(y, -z) * DEGREES_PER_RADIAN,

@@ -12,12 +12,8 @@ function normalizeName(name: string): string {
   return name.normalize('NFKC');
 }
 
-export function countNameCharacters(name: string): number {
-  return splitCharacters(name.trim()).length;
-}
-
 export function validatePresetName(name: string): PresetNameError | null {
-  const characterCount = countNameCharacters(name);
+  const characterCount = splitCharacters(name.trim()).length;
   if (characterCount === 0) {
     return 'empty';
   }
