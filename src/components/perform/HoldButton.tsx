@@ -25,8 +25,7 @@ export function HoldButton({hasLabel = true, style}: HoldButtonProps): ReactElem
       icon="pause"
       variant={isHeld ? 'engaged' : 'secondary'}
       maxFontScale={COMPACT_FONT_SCALE}
-      // A foot switch can engage Hold in any mode, and the button must then release it.
-      disabled={isModeOff && !isHeld}
+      disabled={isModeOff}
       onPress={() => setHeld(!isHeld)}
       testID="hold"
       style={style}

@@ -54,7 +54,7 @@ function PhoneLandscapeLayout({onReadoutPress, onSavePreset}: LayoutProps): Reac
         <GestureControls style={phoneStyles.fill} />
         <View style={[phoneStyles.side, phoneStyles.preset]}>
           <View style={phoneStyles.fill}>
-            <PresetStatus />
+            <PresetStatus isProminent />
           </View>
           <SavePresetButton onPress={onSavePreset} />
         </View>

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {ScreenTitle} from '@/components/ui/ScreenTitle';
 import {StorageBanner} from '@/components/ui/StorageBanner';
 import {useIsVisible} from '@/hooks/useIsVisible';
 import {useIsTablet} from '@/hooks/useRootSize';
@@ -10,7 +9,7 @@ import {AudioBanner} from './AudioBanner';
 import {BypassButton} from './BypassButton';
 import {HoldButton} from './HoldButton';
 import {ModeSwitch} from './ModeSwitch';
-import {PresetStatus} from './PresetStatus';
+import {PerformTitles} from './PresetStatus';
 import {Readout, type ReadoutProps} from './Readout';
 import {SavePresetButton} from './SavePresetButton';
 
@@ -23,10 +22,7 @@ export function PerformHeader({onSavePreset}: {onSavePreset(): void}): ReactElem
   const saveLabel = useIsTablet() ? t('perform.preset.save') : undefined;
   return (
     <View style={styles.header}>
-      <View style={styles.titles}>
-        <ScreenTitle>{t('perform.title')}</ScreenTitle>
-        <PresetStatus />
-      </View>
+      <PerformTitles />
       <SavePresetButton label={saveLabel} onPress={onSavePreset} />
       <BypassButton />
     </View>
@@ -65,7 +61,6 @@ export function GestureControls({style}: StyleProps): ReactElement {
 
 const styles = StyleSheet.create({
   header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  titles: {flex: 1},
   controls: {flexDirection: 'row', gap: SPACING.sm},
   modeSwitch: {flexGrow: 3, flexShrink: 1},
   hold: {flexGrow: 1},
