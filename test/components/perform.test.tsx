@@ -2,22 +2,9 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {DEFAULT_PARAM_VALUES} from '@/config/effects';
 import {createFakeAppModules} from '../fakes/modules';
 import {tiltForward, UPRIGHT} from '../support/gestures';
+import {emitRoute} from './emitRoute';
 import {pressElements} from './pressElements';
 import {renderApp} from './renderApp';
-
-const RUNNING_ROUTE = {
-  engineState: 'running',
-  inputs: [],
-  activeInputId: 'builtin',
-  isFallback: false,
-  howlGuard: null,
-  sampleRate: 48000,
-  bufferFrames: 128,
-};
-
-function emitRoute(audio, changes) {
-  act(() => audio.events.routeChange.emit({...RUNNING_ROUTE, ...changes}));
-}
 
 async function submitPresetName(name) {
   fireEvent.changeText(screen.getByTestId('dialog-input'), name);

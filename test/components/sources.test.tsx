@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createFakeAppModules} from '../fakes/modules';
+import {emitRoute} from './emitRoute';
 import {pressElements} from './pressElements';
 import {renderApp} from './renderApp';
 
@@ -40,17 +41,7 @@ test('a buffer size other than the requested one is shown with a note', async ()
   const {audio} = await renderApp();
   await pressElements('tab-sources');
 
-  act(() => {
-    audio.events.routeChange.emit({
-      engineState: 'running',
-      inputs: [],
-      activeInputId: null,
-      isFallback: false,
-      howlGuard: null,
-      sampleRate: 44100,
-      bufferFrames: 470,
-    });
-  });
+  emitRoute(audio, {sampleRate: 44100, bufferFrames: 470});
 
   expect(screen.getByTestId('bufferFrames-128')).toBeSelected();
   expect(screen.getByTestId('granted-buffer')).toHaveTextContent('470 frames');
@@ -74,4 +65,45 @@ test('a crash closes the open instrument panel', async () => {
 
   expect(screen.queryByTestId('instrument-panel-sheet')).toBeNull();
   expect(screen.getByTestId('instrument-crashed')).toBeOnTheScreen();
+});
+
+test('edits in an open instrument panel are saved every 10 s', async () => {
+  const modules = createFakeAppModules();
+  await chooseSynth(modules);
+  await pressElements('show-instrument-ui');
+  modules.audio.getInstrumentState.mockResolvedValue('ZWRpdGVk');
+
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  act(() => modules.audio.events.instrumentCrash.emit());
+  await pressElements('instrument-crashed-action');
+
+  expect(modules.audio.loadInstrument).toHaveBeenLastCalledWith('synth', 'ZWRpdGVk');
+});
+
+describe('tapping the microphone while it is in use', () => {
+  async function tapMicrophone(routeChanges) {
+    const {audio} = await renderApp();
+    emitRoute(audio, routeChanges);
+    audio.setInputSource.mockClear();
+    await pressElements('tab-sources', 'input-builtin');
+    return audio;
+  }
+
+  test('changes nothing outside a fallback', async () => {
+    const audio = await tapMicrophone({isFallback: false});
+
+    expect(screen.queryByTestId('dialog')).toBeNull();
+    expect(audio.setInputSource).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['dialog-cancel', []],
+    ['dialog-confirm', ['builtin']],
+  ])('asks during a fallback, and %s selects %j', async (answer, expectedInputIds) => {
+    const audio = await tapMicrophone({isFallback: true, howlGuard: 'fallback'});
+
+    await pressElements(answer);
+
+    expect(audio.setInputSource.mock.calls.flat()).toEqual(expectedInputIds);
+  });
 });

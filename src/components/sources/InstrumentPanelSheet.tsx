@@ -6,6 +6,9 @@ import {Sheet} from '@/components/ui/Sheet';
 import {useInstrumentStore, useModules} from '@/hooks/useStores';
 import {Spinner} from './Spinner';
 
+/** Bounds the edits that a crash of the instrument can lose. */
+const AUTOSAVE_INTERVAL_MS = 10_000;
+
 function PanelContent(): ReactElement {
   const {t} = useTranslation();
   const {InstrumentPanel} = useModules();
@@ -35,6 +38,11 @@ function PanelContent(): ReactElement {
 export function InstrumentPanelSheet({onClose}: {onClose(): void}): ReactElement | null {
   const instrument = useInstrumentStore(state => state.instrument);
   const saveInstrumentState = useInstrumentStore(state => state.saveInstrumentState);
+
+  useEffect(() => {
+    const autosaveTimer = setInterval(saveInstrumentState, AUTOSAVE_INTERVAL_MS);
+    return () => clearInterval(autosaveTimer);
+  }, [saveInstrumentState]);
 
   function handleClose(): void {
     saveInstrumentState();

@@ -9,6 +9,12 @@ export const sources = {
     title: 'Input',
     builtIn: 'Built-in microphone',
     fallback: 'In use until the interface returns',
+    keepMicrophone: {
+      title: 'Switch to the built-in microphone?',
+      message:
+        'It can feed back through an amp or PA. The interface will not be selected when it returns.',
+      confirm: 'Switch',
+    },
     needsPermission: 'Needs microphone access',
     channel: 'Input {{channel}}',
     noInterface: 'No audio interface connected',

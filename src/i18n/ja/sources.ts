@@ -11,6 +11,12 @@ export const sources: typeof english = {
     title: '入力',
     builtIn: '内蔵マイク',
     fallback: '再接続までの間、代わりに使用中',
+    keepMicrophone: {
+      title: '内蔵マイクに切り替えますか？',
+      message:
+        'アンプやPAにつないでいると、ハウリングするおそれがあります。インターフェースをつなぎ直しても、自動では戻りません。',
+      confirm: '切り替える',
+    },
     needsPermission: 'マイクの許可が必要です',
     channel: '入力 {{channel}}',
     noInterface: 'インターフェース未接続',
