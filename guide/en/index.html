@@ -116,6 +116,10 @@
         <samp>Settings</samp>. Do it again whenever you mount the phone differently. If values drift
         while you stand still, widen the <samp>Dead zone</samp>.
       </p>
+      <p>
+        Tap <samp>Center</samp> before a set. Until you do, <samp>Motion</samp> takes a new center
+        each time it starts.
+      </p>
 
       <h2 id="midi">Foot switches and knobs</h2>
       <ol>
@@ -165,6 +169,10 @@
         On <samp>Perform</samp>, tap <samp>Save as preset</samp> (the disk icon) and enter a name.
         In <samp>Presets</samp>, tap one to load it. Swipe it left, or tap its three dots, for
         <samp>Rename</samp>, <samp>Duplicate</samp> and <samp>Delete</samp>.
+      </p>
+      <p>
+        A foot switch on <samp>Next preset</samp> steps down the list from the top, newest first.
+        Save a set list from the last song to the first.
       </p>
 
       <h2 id="host">In a host app</h2>
