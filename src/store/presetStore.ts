@@ -38,6 +38,8 @@ export interface PresetStoreOptions {
 }
 
 export function createPresetStore({record, settings, sound}: PresetStoreOptions): PresetStore {
+  let storedPresets = record.read();
+
   function applyPreset(preset: Preset | undefined): void {
     if (preset) {
       sound.getState().applyPreset(preset);
@@ -46,8 +48,15 @@ export function createPresetStore({record, settings, sound}: PresetStoreOptions)
   }
 
   return createStore<PresetState>((set, get) => {
+    function publishPresets(presets: Preset[]): void {
+      if (presets !== storedPresets) {
+        storedPresets = presets;
+        set({presets: sortNewestFirst(presets)});
+      }
+    }
+
     function editPresets(edit: Edit<Preset[]>): void {
-      set({presets: sortNewestFirst(record.update(edit))});
+      publishPresets(record.update(edit));
     }
 
     function findPreset(presetId: string): Preset | undefined {
@@ -55,8 +64,8 @@ export function createPresetStore({record, settings, sound}: PresetStoreOptions)
     }
 
     return {
-      presets: sortNewestFirst(record.read()),
-      reloadPresets: () => set({presets: sortNewestFirst(record.read())}),
+      presets: sortNewestFirst(storedPresets),
+      reloadPresets: () => publishPresets(record.read()),
       savePreset(name, content) {
         const error = validatePresetName(name);
         if (error === null) {

@@ -11,6 +11,8 @@ import {PresetRow} from './PresetRow';
 
 // By default the list holds its visible rows in place, which hides a row inserted above them.
 const POSITION_MAINTENANCE = {disabled: true};
+/** Two rows. Each has its own gestures, so rows beyond the screen delay the tab's opening. */
+const DRAW_DISTANCE = 150;
 
 function getPresetId(preset: Preset): string {
   return preset.id;
@@ -89,6 +91,7 @@ export function PresetList(): ReactElement | null {
         data={presets}
         keyExtractor={getPresetId}
         renderItem={renderPreset}
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={POSITION_MAINTENANCE}
         initialScrollIndex={Math.min(scrollIndexRef.current, presets.length - 1)}
         onScroll={storeScrollIndex}

@@ -38,13 +38,15 @@ export const PresetRow = memo(function SwipeableRow({
   const isLoaded = useSettingsStore(state => state.settings.lastPresetId === preset.id);
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwipingRef = useRef(false);
+  const wasOpenRef = useRef(false);
 
   // Also closes a row that the list recycles for another preset. A key would prevent recycling.
   useLayoutEffect(() => {
-    if (!isOpen) {
+    if (wasOpenRef.current && !isOpen) {
       isSwipingRef.current = false;
       swipeableRef.current?.close();
     }
+    wasOpenRef.current = isOpen;
   }, [isOpen]);
 
   function handleSwipeStart(): void {
