@@ -1,6 +1,6 @@
 import type {AudioSessionBridge} from '@/native/AudioBridge';
+import {createEventSource} from '@/services/eventSource';
 import type {AudioRoute} from '@/types/audio';
-import {createEventSource} from '../eventSource';
 import {subscribeToFault, type FaultStore} from '../faults';
 import {WasmAudioSession, type AudioGraph} from '../wasm/session/WasmAudioSession';
 import {describeHardware} from './audioHardware';

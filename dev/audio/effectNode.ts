@@ -1,9 +1,9 @@
 import {EFFECT_PARAMETER_ROWS, EFFECT_TYPES, GLOBAL_PARAMETER_ROWS} from '@/config/parameterTable';
 import {DEFAULT_SOUND} from '@/config/defaults';
 import type {EffectEngine} from '@/native/EffectEngine';
+import {createEventSource} from '@/services/eventSource';
 import type {Levels} from '@/types/audio';
 import type {EffectType, ParamValues} from '@/types/effects';
-import {createEventSource} from '../eventSource';
 import dspWasmUrl from '../wasm/dsp/dsp.wasm?url';
 import processorUrl from './effectProcessor?worker&url';
 import {

@@ -1,9 +1,9 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {HandPoseModule} from '@/native/HandPoseModule';
+import {createEventSource} from '@/services/eventSource';
 import type {FrameSize} from '@/services/gesture/handJoints';
 import type {HandObservation, InterfaceOrientation} from '@/types/gesture';
 import type {CameraPosition} from '@/types/settings';
-import {createEventSource} from '../eventSource';
 import type {FaultStore} from '../faults';
 import {createSampleTimer} from '../sampleTimer';
 import {createHandPose, type HandGesture, type HandPose} from './handModel';

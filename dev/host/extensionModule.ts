@@ -1,11 +1,11 @@
 import type {CodegenTypes, EventSubscription} from 'react-native';
+import {createEventSource, type EventSource} from '@/services/eventSource';
 import type {
   NativeHostChange,
   NativeLevelEvent,
   NativeStateRestore,
   Spec,
 } from '../../libs/teyura-extension/src/NativeTeyuraExtension';
-import {createEventSource, type EventSource} from '../eventSource';
 import type {Host} from './host';
 import type {Track} from './track';
 

@@ -1,6 +1,6 @@
 import type {InstrumentBridge} from '@/native/AudioBridge';
+import {createEventSource} from '@/services/eventSource';
 import type {InstrumentInfo} from '@/types/audio';
-import {createEventSource} from '../eventSource';
 import type {FaultStore} from '../faults';
 import type {Synth} from './synth';
 import {decodePatch, DEFAULT_PATCH, encodePatch} from './synthPatch';

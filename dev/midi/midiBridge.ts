@@ -1,7 +1,7 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {MidiBridge} from '@/native/AudioBridge';
+import {createEventSource} from '@/services/eventSource';
 import type {ControlChange, MidiSource} from '@/types/midi';
-import {createEventSource} from '../eventSource';
 import {WasmMidiRouter} from '../wasm/session/WasmMidiRouter';
 import type {MidiPorts, MidiPortsState} from './midiPorts';
 

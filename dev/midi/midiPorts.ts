@@ -1,7 +1,7 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
+import {createEventSource} from '@/services/eventSource';
 import type {Subscribe} from '@/types/events';
 import type {MidiSource} from '@/types/midi';
-import {createEventSource} from '../eventSource';
 import {subscribeToFault, type FaultStore} from '../faults';
 import {createSessionStore} from '../sessionStore';
 

@@ -1,7 +1,7 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {MotionAvailability, MotionModule} from '@/native/MotionModule';
+import {createEventSource} from '@/services/eventSource';
 import type {GravitySample, InterfaceOrientation, TiltAngles, Vector3} from '@/types/gesture';
-import {createEventSource} from '../eventSource';
 import {subscribeToFault, type FaultStore} from '../faults';
 import {createSampleTimer} from '../sampleTimer';
 import {convertOrientationToGravity, convertTiltToGravity} from './gravity';

@@ -1,8 +1,8 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {PermissionKind, PermissionStatus, SystemModule} from '@/native/SystemModule';
+import {createEventSource} from '@/services/eventSource';
 import type {InterfaceOrientation} from '@/types/gesture';
 import {version} from '../../package.json';
-import {createEventSource} from '../eventSource';
 import {subscribeToFault, type FaultStore} from '../faults';
 
 /** What the app has asked of the operating system. */

@@ -2,6 +2,7 @@ import throttle from 'lodash.throttle';
 import {createContext, useContext} from 'react';
 import {AppState} from 'react-native';
 import {getMonotonicTimeMs} from '@/services/clock';
+import {createEventSource} from '@/services/eventSource';
 import type {Levels} from '@/types/audio';
 import type {Subscribe, Unsubscribe} from '@/types/events';
 import {useVisibleSubscription} from './useVisibleSubscription';
@@ -38,16 +39,16 @@ function startRedraws(onLevel: Subscribe<Levels>, listener: LevelListener): Unsu
 
 /** Shares one subscription and its timers among all listeners, so that they redraw together. */
 export function createLevelFeed(onLevel: Subscribe<Levels>): Subscribe<Levels | null> {
-  const listeners = new Set<LevelListener>();
+  const redraws = createEventSource<Levels | null>();
   let stopRedraws: Unsubscribe;
   return listener => {
-    if (listeners.size === 0) {
-      stopRedraws = startRedraws(onLevel, levels => listeners.forEach(notify => notify(levels)));
+    if (redraws.countListeners() === 0) {
+      stopRedraws = startRedraws(onLevel, redraws.emit);
     }
-    listeners.add(listener);
+    const unsubscribe = redraws.subscribe(listener);
     return () => {
-      listeners.delete(listener);
-      if (listeners.size === 0) {
+      unsubscribe();
+      if (redraws.countListeners() === 0) {
         stopRedraws();
       }
     };

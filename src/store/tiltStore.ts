@@ -1,5 +1,6 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {MotionAvailability, MotionModule} from '@/native/MotionModule';
+import {createEventSource} from '@/services/eventSource';
 import {createSteadyDetector} from '@/services/gesture/steadyDetector';
 import {
   createTiltBasis,
@@ -45,7 +46,7 @@ export interface TiltStoreOptions {
 
 export function createTiltStore(options: TiltStoreOptions): TiltStore {
   const {motion, settings, sound, getInterfaceOrientation, applyAxes} = options;
-  const tiltStream = createStore<TiltAngles>(() => ({pitchDeg: 0, rollDeg: 0}));
+  const tiltStream = createEventSource<TiltAngles>();
   let stopSensor: Unsubscribe | null = null;
   let detectSteady = createSteadyDetector();
   let latestSample: GravitySample | null = null;
@@ -93,7 +94,7 @@ export function createTiltStore(options: TiltStoreOptions): TiltStore {
     if (basis && isMotionMode()) {
       const tilt = measureTilt(sample, basis);
       applyAxes(getTiltAxes(tilt, settings.getState().settings.deadZoneDeg));
-      tiltStream.setState(tilt, true);
+      tiltStream.emit(tilt);
     }
   }
 

@@ -1,4 +1,4 @@
-import {createEventSource} from '../../dev/eventSource';
+import {createEventSource} from '@/services/eventSource';
 
 /** Records its calls, and emits the events that a test scripts through `events`. */
 export function createFakeEngine() {

@@ -1,6 +1,6 @@
 import {DEFAULT_PARAM_VALUES} from '@/config/effects';
+import {createEventSource} from '@/services/eventSource';
 import {createFakeEngine} from './audioBridge';
-import {createEventSource} from '../../dev/eventSource';
 
 function createFakeInstance(id, panelState) {
   const engine = createFakeEngine();

@@ -1,4 +1,4 @@
-import {createEventSource} from '../../dev/eventSource';
+import {createEventSource} from '@/services/eventSource';
 
 const CAMERA_FRAME_MS = 17;
 const MOTION_SAMPLE_MS = 10;

@@ -1,4 +1,4 @@
-import {createEventSource} from '../../dev/eventSource';
+import {createEventSource} from '@/services/eventSource';
 
 export function createFakeSystem() {
   const permissions = {microphone: 'granted', camera: 'granted'};

@@ -1,13 +1,13 @@
 import {convertLevels} from '@/native/levels';
 import type {PluginHost, PluginInstance} from '@/native/PluginHost';
+import {createEventSource} from '@/services/eventSource';
 import {convertHostChange, convertInterfaceOrigin} from './conversions';
-import {createEmitter} from './emitter';
 import type {Spec} from './NativeTeyuraExtension';
 import {createPluginInstanceAdapter, type PluginInstanceAdapter} from './pluginInstanceAdapter';
 
 /** Subscribes to `nativeModule` for the life of the runtime, so create one for each process. */
 export function createPluginHostAdapter(nativeModule: Spec): PluginHost {
-  const instancesChange = createEmitter();
+  const instancesChange = createEventSource();
   const adaptersById = new Map<string, PluginInstanceAdapter>();
   let instances: PluginInstance[] = [];
 

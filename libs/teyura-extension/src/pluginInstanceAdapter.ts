@@ -1,9 +1,9 @@
 import {PARAMS_BY_KEY} from '@/config/effects';
 import {EFFECT_TYPES, GLOBAL_PARAMETER_ROWS} from '@/config/parameterTable';
 import type {HostParameterChange, PluginInstance} from '@/native/PluginHost';
+import {createEventSource} from '@/services/eventSource';
 import type {Levels} from '@/types/audio';
 import {convertParameters} from './conversions';
-import {createEmitter} from './emitter';
 import type {NativeInstanceState, Spec} from './NativeTeyuraExtension';
 
 const [EFFECT_ROW, BYPASS_ROW] = GLOBAL_PARAMETER_ROWS;
@@ -22,10 +22,10 @@ export function createPluginInstanceAdapter(
   id: string,
   initialState: NativeInstanceState,
 ): PluginInstanceAdapter {
-  const hostChange = createEmitter<HostParameterChange>();
-  const stateRestore = createEmitter();
-  const panelAppear = createEmitter();
-  const level = createEmitter<Levels>();
+  const hostChange = createEventSource<HostParameterChange>();
+  const stateRestore = createEventSource();
+  const panelAppear = createEventSource();
+  const level = createEventSource<Levels>();
   let lastState = initialState;
   // Advances only when listeners are told, so that the unit drops what they wrote before that.
   let announcedRestoreCount = initialState.restoreCount;

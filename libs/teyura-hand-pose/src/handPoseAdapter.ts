@@ -4,6 +4,7 @@ import type {
   CameraSessionConnection,
 } from 'react-native-vision-camera';
 import type {HandPoseModule} from '@/native/HandPoseModule';
+import {createEventSource} from '@/services/eventSource';
 import type {HandObservation, InterfaceOrientation} from '@/types/gesture';
 import type {CameraPosition} from '@/types/settings';
 import {convertToObservation} from './geometry';
@@ -29,7 +30,7 @@ interface CaptureRequest {
 
 export function createHandPoseAdapter(dependencies: HandPoseDependencies): HandPoseModule {
   const {native, previewOutput, createSession, getInterfaceOrientation} = dependencies;
-  const listeners = new Set<(observation: HandObservation) => void>();
+  const observations = createEventSource<HandObservation>();
   const detectorOutput = native.createDetectorOutput(handleDetection);
   let sessionPromise: Promise<CameraSession> | undefined;
   let session: CameraSession | undefined;
@@ -52,8 +53,7 @@ export function createHandPoseAdapter(dependencies: HandPoseDependencies): HandP
       activeRequest.previewOrientation = orientation;
       native.setPreviewOrientation(previewOutput, orientation);
     }
-    const observation = convertToObservation(detection, orientation);
-    listeners.forEach(listener => listener(observation));
+    observations.emit(convertToObservation(detection, orientation));
   }
 
   function handleSessionError(error: Error): void {
@@ -134,11 +134,6 @@ export function createHandPoseAdapter(dependencies: HandPoseDependencies): HandP
         runRequest(request, camera).catch(error => failRequest(request, error));
       }),
     stop,
-    onObservation(listener) {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
-    },
+    onObservation: observations.subscribe,
   };
 }

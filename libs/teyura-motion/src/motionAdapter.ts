@@ -1,4 +1,5 @@
 import type {MotionAvailability, MotionModule} from '@/native/MotionModule';
+import {createEventSource} from '@/services/eventSource';
 import type {GravitySample} from '@/types/gesture';
 import type {Spec} from './NativeTeyuraMotion';
 
@@ -7,8 +8,8 @@ export const FIRST_SAMPLE_TIMEOUT_MS = 2000;
 
 export function createMotionAdapter(native: Spec): MotionModule {
   const hasSensor = native.hasSensor();
-  const gravityListeners = new Set<(sample: GravitySample) => void>();
-  const availabilityListeners = new Set<(availability: MotionAvailability) => void>();
+  const samples = createEventSource<GravitySample>();
+  const availabilityChanges = createEventSource<MotionAvailability>();
   let isRunning = false;
   let hasTimedOut = false;
   let firstSampleTimer: ReturnType<typeof setTimeout> | undefined;
@@ -19,7 +20,7 @@ export function createMotionAdapter(native: Spec): MotionModule {
 
   function setTimedOut(value: boolean): void {
     hasTimedOut = value;
-    availabilityListeners.forEach(listener => listener(getAvailability()));
+    availabilityChanges.emit(getAvailability());
     updateSensor();
   }
 
@@ -32,7 +33,7 @@ export function createMotionAdapter(native: Spec): MotionModule {
 
   function updateSensor(): void {
     // A sensor that timed out stays on without listeners: only a sample can make it available again.
-    const shouldRun = hasSensor && (gravityListeners.size > 0 || hasTimedOut);
+    const shouldRun = hasSensor && (samples.countListeners() > 0 || hasTimedOut);
     if (shouldRun === isRunning) {
       return;
     }
@@ -51,22 +52,17 @@ export function createMotionAdapter(native: Spec): MotionModule {
     if (hasTimedOut) {
       setTimedOut(false);
     }
-    gravityListeners.forEach(listener => listener(sample));
+    samples.emit(sample);
   });
 
   return {
     getAvailability,
-    onAvailabilityChange(listener) {
-      availabilityListeners.add(listener);
-      return () => {
-        availabilityListeners.delete(listener);
-      };
-    },
+    onAvailabilityChange: availabilityChanges.subscribe,
     onGravity(listener) {
-      gravityListeners.add(listener);
+      const unsubscribe = samples.subscribe(listener);
       updateSensor();
       return () => {
-        gravityListeners.delete(listener);
+        unsubscribe();
         updateSensor();
       };
     },
