@@ -1,4 +1,4 @@
-import {EFFECT_PARAMETER_ROWS, EFFECT_TYPES, GLOBAL_PARAMETER_ROWS} from '@/config/parameterTable';
+import {EFFECT_TYPES, PARAMETER_ROWS} from '@/config/parameterTable';
 import {DEFAULT_SOUND} from '@/config/defaults';
 import type {EffectEngine} from '@/native/EffectEngine';
 import {createEventSource} from '@/services/eventSource';
@@ -13,7 +13,6 @@ import {
   type EffectRouting,
 } from './effectProtocol';
 
-const PARAMETER_ROWS = [...GLOBAL_PARAMETER_ROWS, ...EFFECT_PARAMETER_ROWS];
 const ADDRESSES_BY_KEY = Object.fromEntries(PARAMETER_ROWS.map(row => [row.key, row.address]));
 
 type ParameterKey = (typeof PARAMETER_ROWS)[number]['key'];

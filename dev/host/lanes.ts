@@ -1,13 +1,12 @@
 import {
+  BYPASS_ROW,
   EFFECT_PARAMETER_ROWS,
-  GLOBAL_PARAMETER_ROWS,
+  EFFECT_ROW,
   type ParameterRow,
 } from '@/config/parameterTable';
 
 /** The length of the project, which is that of the guitar riff. */
 export const LOOP_SECONDS = 10;
-
-const [EFFECT_ROW, BYPASS_ROW] = GLOBAL_PARAMETER_ROWS;
 
 /** The parameters that a host sees. */
 export const HOST_PARAMETERS: readonly ParameterRow[] = [

@@ -1,13 +1,8 @@
-import {
-  EFFECT_PARAMETER_ROWS,
-  EFFECT_TYPES,
-  GLOBAL_PARAMETER_ROWS,
-  type ParameterRow,
-} from '../../src/config/parameterTable';
+import {EFFECT_TYPES, PARAMETER_ROWS, type ParameterRow} from '../../src/config/parameterTable';
 
 export const PARAMETER_HEADER_PATH = 'libs/teyura-dsp/include/teyura/parameter_table.h';
 
-const ROWS: readonly ParameterRow[] = [...GLOBAL_PARAMETER_ROWS, ...EFFECT_PARAMETER_ROWS];
+const ROWS: readonly ParameterRow[] = PARAMETER_ROWS;
 
 /** `ringmod.carrierHz` becomes `kRingmodCarrierHz`. */
 function formatConstantName(key: string): string {

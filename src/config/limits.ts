@@ -1,13 +1,11 @@
 import type {HandRange} from '@/types/gesture';
-import {GLOBAL_PARAMETER_ROWS} from './parameterTable';
-
-const INPUT_GAIN_ADDRESS = 3;
+import {INPUT_GAIN_ROW} from './parameterTable';
 
 export const SETTING_LIMITS = {
   smoothingMs: {min: 0, max: 500},
   confidenceMin: {min: 0, max: 1},
   deadZoneDeg: {min: 0, max: 10},
-  inputGain: GLOBAL_PARAMETER_ROWS[INPUT_GAIN_ADDRESS],
+  inputGain: INPUT_GAIN_ROW,
 } as const;
 
 export const FULL_HAND_RANGE: HandRange = {closed: 0, open: 1};

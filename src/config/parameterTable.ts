@@ -49,3 +49,8 @@ export const EFFECT_PARAMETER_ROWS = [
   {key: 'autowah.sensitivity', address: 502, hostName: 'Sensitivity', unit: 'ratio',        min: 0,     max: 1,    defaultValue: 0.3},
   {key: 'autowah.mix',         address: 503, hostName: 'Mix',         unit: 'ratio',        min: 0,     max: 1,    defaultValue: 1},
 ] as const satisfies readonly ParameterRow[];
+
+export const [EFFECT_ROW, BYPASS_ROW, , INPUT_GAIN_ROW] = GLOBAL_PARAMETER_ROWS;
+
+/** Every parameter of the engine, in address order. */
+export const PARAMETER_ROWS = [...GLOBAL_PARAMETER_ROWS, ...EFFECT_PARAMETER_ROWS];

@@ -1,11 +1,10 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
-import {EFFECT_PARAMETER_ROWS, EFFECT_TYPES, GLOBAL_PARAMETER_ROWS} from '@/config/parameterTable';
+import {EFFECT_TYPES, PARAMETER_ROWS} from '@/config/parameterTable';
 import type {EffectType} from '@/types/effects';
 import {DspEngine} from '../../dev/wasm/dsp/DspEngine';
 import {SAMPLE_RATE} from '../signal/generators';
 
-export const PARAMETER_ROWS = [...GLOBAL_PARAMETER_ROWS, ...EFFECT_PARAMETER_ROWS];
 export const MAX_BLOCK_FRAMES = 4096;
 export const CEILING = 10 ** (-0.3 / 20);
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {EFFECT_TYPES} from '@/config/parameterTable';
+import {EFFECT_TYPES, PARAMETER_ROWS} from '@/config/parameterTable';
 import {createNoise, createSine} from '../signal/generators';
 import {measureMaxDifference, measurePeak} from '../signal/levels';
 import {
@@ -7,7 +7,6 @@ import {
   CEILING,
   createEngine,
   MAX_BLOCK_FRAMES,
-  PARAMETER_ROWS,
   renderChannels,
   renderMono,
   setValues,

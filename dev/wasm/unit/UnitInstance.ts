@@ -1,4 +1,4 @@
-import {EFFECT_PARAMETER_ROWS, GLOBAL_PARAMETER_ROWS} from '../../../src/config/parameterTable';
+import {PARAMETER_ROWS} from '../../../src/config/parameterTable';
 
 /** The functions of unit_exports.cpp. A boolean is returned as 0 or 1. */
 interface UnitExports {
@@ -60,7 +60,6 @@ interface CallResults {
   panelJson: string;
 }
 
-export const PARAMETER_ROWS = [...GLOBAL_PARAMETER_ROWS, ...EFFECT_PARAMETER_ROWS];
 const KEYS_BY_ADDRESS = Object.fromEntries(PARAMETER_ROWS.map(row => [row.address, row.key]));
 
 function createEmptyResults(): CallResults {

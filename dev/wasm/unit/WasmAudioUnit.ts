@@ -3,8 +3,8 @@ import type {
   NativeLevels,
   NativeValues,
 } from '../../../libs/teyura-extension/src/NativeTeyuraExtension';
-import {EFFECT_PARAMETER_ROWS} from '../../../src/config/parameterTable';
-import {PARAMETER_ROWS, UnitInstance, type AutomationEvent} from './UnitInstance';
+import {EFFECT_PARAMETER_ROWS, PARAMETER_ROWS} from '../../../src/config/parameterTable';
+import {UnitInstance, type AutomationEvent} from './UnitInstance';
 
 export interface RenderFormat {
   sampleRate: number;

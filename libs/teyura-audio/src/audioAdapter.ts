@@ -1,6 +1,6 @@
 import type {CodegenTypes} from 'react-native';
 import {PARAMS_BY_KEY} from '@/config/effects';
-import {EFFECT_TYPES, GLOBAL_PARAMETER_ROWS} from '@/config/parameterTable';
+import {BYPASS_ROW, EFFECT_ROW, EFFECT_TYPES, INPUT_GAIN_ROW} from '@/config/parameterTable';
 import type {AudioBridge} from '@/native/AudioBridge';
 import {convertLevels} from '@/native/levels';
 import type {AudioRoute, InstrumentInfo} from '@/types/audio';
@@ -8,7 +8,6 @@ import type {Subscribe} from '@/types/events';
 import {listMidiSources} from './midiSources';
 import type {Spec} from './NativeTeyuraAudio';
 
-const [EFFECT_ROW, BYPASS_ROW, , INPUT_GAIN_ROW] = GLOBAL_PARAMETER_ROWS;
 const OMNI_CHANNEL = 0;
 
 function mapEvent<NativePayload, Payload>(

@@ -1,12 +1,10 @@
 import {PARAMS_BY_KEY} from '@/config/effects';
-import {EFFECT_TYPES, GLOBAL_PARAMETER_ROWS} from '@/config/parameterTable';
+import {BYPASS_ROW, EFFECT_ROW, EFFECT_TYPES} from '@/config/parameterTable';
 import type {HostParameterChange, PluginInstance} from '@/native/PluginHost';
 import {createEventSource} from '@/services/eventSource';
 import type {Levels} from '@/types/audio';
 import {convertParameters} from './conversions';
 import type {NativeInstanceState, Spec} from './NativeTeyuraExtension';
-
-const [EFFECT_ROW, BYPASS_ROW] = GLOBAL_PARAMETER_ROWS;
 
 /** An instance, and the functions that deliver its native events to it. */
 export interface PluginInstanceAdapter {

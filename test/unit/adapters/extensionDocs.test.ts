@@ -1,5 +1,5 @@
 import {readFileSync} from 'node:fs';
-import {EFFECT_PARAMETER_ROWS, GLOBAL_PARAMETER_ROWS} from '@/config/parameterTable';
+import {BYPASS_ROW, EFFECT_PARAMETER_ROWS, EFFECT_ROW} from '@/config/parameterTable';
 
 test('the documented parameter table agrees with the source table', () => {
   const markdown = readFileSync(require.resolve('../../../docs/extension.md'), 'utf8');
@@ -10,8 +10,7 @@ test('the documented parameter table agrees with the source table', () => {
       .map(cell => cell.trim()),
   );
 
-  const [effectRow, bypassRow] = GLOBAL_PARAMETER_ROWS;
-  const expectedRows = [effectRow, bypassRow, ...EFFECT_PARAMETER_ROWS].map(row => [
+  const expectedRows = [EFFECT_ROW, BYPASS_ROW, ...EFFECT_PARAMETER_ROWS].map(row => [
     String(row.address),
     `\`${row.key}\``,
     row.hostName,
