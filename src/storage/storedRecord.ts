@@ -113,7 +113,9 @@ export function createStoredRecord<Value>(
       }
       const value = getEditedValue();
       const text = JSON.stringify(value);
-      storage.set(key, text);
+      if (text !== snapshot.text) {
+        storage.set(key, text);
+      }
       snapshot = {text, value, isDamaged: false};
       unwrittenEdits = [];
       hasReadFailed = false;

@@ -24,6 +24,12 @@ test('the network session starts disabled', () => {
   expect(app.modules.audio.setMidiDeviceEnabled).toHaveBeenLastCalledWith('network', false);
 });
 
+test('a report of known devices writes nothing', () => {
+  const {writeCount} = app.modules.storage;
+  connectSources(PEDAL);
+  expect(app.modules.storage.writeCount).toBe(writeCount);
+});
+
 test('a disconnected device stays listed', () => {
   connectSources();
   expect(app.midiDevices.getState().devices).toEqual([{...PEDAL, enabled: true, connected: false}]);
